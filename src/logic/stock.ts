@@ -1,0 +1,31 @@
+import { addDays, type DateString } from './dates';
+import type { SaleDraft } from './entries';
+import { calculateRemaining, fillMissingDays, type DailyTotals } from './summary';
+
+/** The state of one date before a sale is saved. */
+export interface DayStock {
+  date: DateString;
+  produced: number;
+  sold: number;
+  previousDayRemaining: number;
+}
+
+/** `days` covers `date` and the day before. The quantity of `editedSale` is not counted as sold. */
+export function calculateDayStock(
+  days: readonly DailyTotals[],
+  date: DateString,
+  editedSale: SaleDraft | null,
+): DayStock {
+  const [previousDay, day] = fillMissingDays(days, { start: addDays(date, -1), end: date });
+  const editedQuantity = editedSale?.date === date ? editedSale.quantity : 0;
+  return {
+    date,
+    produced: day.produced,
+    sold: day.sold - editedQuantity,
+    previousDayRemaining: calculateRemaining(previousDay),
+  };
+}
+
+export function isOversell(stock: DayStock, quantity: number): boolean {
+  return stock.sold + quantity > stock.produced;
+}
