@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/theme/metrics';
+
+export function LegendDot({ color }: { color: string }): ReactElement {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: RADIUS.round },
+});

@@ -1,0 +1,94 @@
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { useLocalizer } from '@/i18n/LocalizerContext';
+import { DURATION_MS, MIN_BUTTON_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeContext';
+import { useTextMetrics } from '@/theme/useTextMetrics';
+
+import { AppPressable } from '../AppPressable';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { useLayoutWidths } from '../layout/AppFrame';
+import { layoutStyles } from '../layout/layoutStyles';
+import { TOAST_TYPE, type ToastContent } from './toast';
+
+/** Height at font scale 1 of one row of bottom controls: tab bar, quick buttons or Save. */
+const BOTTOM_ROW_HEIGHT = 66;
+
+function ToastCard({ outcome, message, onUndo }: ToastContent): ReactElement {
+  const { colors } = useTheme();
+  const { translate } = useLocalizer();
+  const { screenContentWidth } = useLayoutWidths();
+  const { fontScale } = useTextMetrics();
+  const insets = useSafeAreaInsets();
+
+  // A margin follows navigation, whereas the library's bottomOffset is fixed when a toast appears.
+  const bottomRowCount = usePathname() === '/' ? 2 : 1;
+  const marginBottom =
+    insets.bottom + bottomRowCount * BOTTOM_ROW_HEIGHT * Math.max(1, fontScale) + SPACING.xs;
+
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.card,
+        { width: screenContentWidth, marginBottom, backgroundColor: colors.toast },
+      ]}
+    >
+      {outcome === 'success' ? (
+        <Icon name="checkmark-circle" color="toastSuccess" />
+      ) : (
+        <Icon name="alert-circle" color="toastError" />
+      )}
+      <AppText variant="rowTitle" color="onToast" style={layoutStyles.fill}>
+        {message}
+      </AppText>
+      {onUndo && (
+        <AppPressable onPress={onUndo}>
+          <AppText variant="bodyStrong" color="toastAction" align="right">
+            {translate('action.undo')}
+          </AppText>
+        </AppPressable>
+      )}
+    </View>
+  );
+}
+
+// The library calls each entry as a plain function, so an entry must not call hooks. It also keeps
+// a hidden toast mounted, where a screen reader could still reach Undo.
+const TOAST_CONFIG: ToastConfig = {
+  [TOAST_TYPE]: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+    isVisible ? <ToastCard {...props} /> : null,
+};
+
+export function ToastHost(): ReactElement {
+  const duration = useReducedMotion() ? 0 : DURATION_MS.control;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type={TOAST_TYPE}
+      position="bottom"
+      bottomOffset={0}
+      avoidKeyboard={false}
+      visibilityTime={DURATION_MS.toastVisible}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: MIN_BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeContext';
+
+import { AppText } from '../AppText';
+
+/** Selectable technical text, such as a file path. */
+export function DetailText({ text }: { text: string }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.box, { backgroundColor: colors.background }]}>
+      <AppText variant="label" align="center" selectable>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { padding: SPACING.md, borderRadius: RADIUS.control },
+});
