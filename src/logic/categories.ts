@@ -85,13 +85,6 @@ export function searchCategoryIds(
     .map((category) => category.id);
 }
 
-export function isLastActiveCategory(
-  categories: readonly ExpenseCategory[],
-  categoryId: string,
-): boolean {
-  return categories.every((category) => category.archived || category.id === categoryId);
-}
-
 export function createCategory(
   id: string,
   draft: CategoryDraft,

@@ -9,6 +9,7 @@ export const SEPARATORS: Record<Language, { group: string; decimal: string }> = 
   id: { group: '.', decimal: ',' },
 };
 
+const EXAMPLE_MAJOR_UNITS = 3_000;
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -34,4 +35,9 @@ export function formatMoney(
   const sign = amount < 0 ? MINUS_SIGN : '';
   const space = /\p{L}$/u.test(currencySymbol) ? NO_BREAK_SPACE : '';
   return sign + currencySymbol + space + formatFixedPoint(Math.abs(amount), decimals, language);
+}
+
+/** Returns a typical donut price in `moneyFormat`, to illustrate that format. */
+export function formatExampleAmount(moneyFormat: MoneyFormat): string {
+  return formatMoney(EXAMPLE_MAJOR_UNITS * 10 ** moneyFormat.decimals, moneyFormat);
 }

@@ -1,5 +1,5 @@
 import { calculateMarginPct, divideRounded } from './arithmetic';
-import { countDaysInRange, type DateRange } from './dates';
+import { countDaysInRange, type DateRange, type DateString } from './dates';
 
 /** Long enough to spread a bulk purchase over the donuts made from it. */
 export const DEFAULT_COST_DAY_COUNT = 30;
@@ -27,6 +27,7 @@ export function calculateSuggestedPrice(costPerDonut: number, targetMarginPct: n
   return Math.ceil((100 * costPerDonut) / costSharePct);
 }
 
-export function isShortCostRange(dateRange: DateRange): boolean {
-  return countDaysInRange(dateRange) < SHORTEST_MONTH_DAY_COUNT;
+/** Days after `today` do not count, so a month that has just begun is a short range. */
+export function isShortCostRange({ start, end }: DateRange, today: DateString): boolean {
+  return countDaysInRange({ start, end: end < today ? end : today }) < SHORTEST_MONTH_DAY_COUNT;
 }

@@ -1,4 +1,4 @@
-import { calculateMarginPct, divideRounded, sumBy } from './arithmetic';
+import { calculateMarginPct, calculateSharePct, divideRounded, sumBy } from './arithmetic';
 import { listDates, type DateRange, type DateString } from './dates';
 import { calculateCostPerDonut } from './pricing';
 
@@ -42,6 +42,11 @@ export function fillMissingDays(days: readonly DailyTotals[], dateRange: DateRan
 
 export function calculateRemaining({ produced, sold }: Pick<Totals, 'produced' | 'sold'>): number {
   return Math.max(0, produced - sold);
+}
+
+/** Returns the whole percentage of the production that was sold, at most 100; null without production. */
+export function calculateSellThroughPct({ produced, sold }: Totals): number | null {
+  return produced === 0 ? null : calculateSharePct(Math.min(sold, produced), produced);
 }
 
 export function calculatePeriodSummary(days: readonly DailyTotals[]): PeriodSummary {

@@ -1,3 +1,4 @@
+import { clampNumber } from '../arithmetic';
 import { MAX_AMOUNT, MAX_QUANTITY, MAX_TARGET_MARGIN_PCT } from '../limits';
 import { SEPARATORS, type MoneyFormat } from '../numberFormat';
 import { createFailure, createSuccess } from '../result';
@@ -142,6 +143,10 @@ export const TARGET_MARGIN_RULE: IntegerRule = {
   rangeError: 'marginOutOfRange',
 };
 
+function removePercentSign(text: string): string {
+  return text.trim().replace(/%$/, '');
+}
+
 function parseInteger(text: string, rule: IntegerRule, language: Language): InputResult<number> {
   const integer = parseFixedPoint(normalizeNumberText(text), 0, language);
   if (integer.ok) {
@@ -159,13 +164,24 @@ function parseInteger(text: string, rule: IntegerRule, language: Language): Inpu
   }
 }
 
+/** Adds `delta` to the integer in `text`, within the limits of `rule`. Unreadable text counts as 0. */
+export function stepInteger(
+  text: string,
+  delta: number,
+  rule: IntegerRule,
+  language: Language,
+): number {
+  const { value = 0 } = parseFixedPoint(normalizeNumberText(removePercentSign(text)), 0, language);
+  return clampNumber(value + delta, rule.minimum, rule.maximum);
+}
+
 export function parseQuantity(text: string, language: Language): InputResult<number> {
   return parseInteger(text, QUANTITY_RULE, language);
 }
 
 /** The target margin is optional: blank text yields null. */
 export function parseTargetMarginPct(text: string, language: Language): InputResult<number | null> {
-  const numberText = text.trim().replace(/%$/, '');
+  const numberText = removePercentSign(text);
   return numberText === ''
     ? createSuccess(null)
     : parseInteger(numberText, TARGET_MARGIN_RULE, language);

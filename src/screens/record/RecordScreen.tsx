@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Screen, ScreenScrollView } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useLocalizer } from '@/i18n/LocalizerContext';
+import { getDayRange } from '@/logic/dates';
+import { useSummary } from '@/state/queryHooks';
+import { useToday } from '@/state/useToday';
+
+import { EntryTypeCard } from './EntryTypeCard';
+
+export function RecordScreen(): ReactElement {
+  const { translate, formatAmount } = useLocalizer();
+  const summary = useSummary(getDayRange(useToday()));
+  return (
+    <Screen>
+      <ScreenHeader title={translate('tab.record')} />
+      <ScreenScrollView>
+        <EntryTypeCard
+          type="production"
+          todayTotal={translate('figure.donuts', { count: summary.produced })}
+        />
+        <EntryTypeCard type="sale" todayTotal={formatAmount(summary.turnover)} />
+        <EntryTypeCard type="expense" todayTotal={formatAmount(summary.expenses)} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

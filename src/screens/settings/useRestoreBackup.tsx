@@ -1,0 +1,88 @@
+import { playHaptic } from '@/components/feedback/haptics';
+import { showErrorToast, showSuccessToast } from '@/components/feedback/toast';
+import { useDialogs } from '@/components/sheet/useDialogs';
+import { useLocalizer } from '@/i18n/LocalizerContext';
+import { parseBackup, type Backup, type BackupError } from '@/logic/backup/parseBackup';
+import { createExportedStatus } from '@/logic/backup/status';
+import { toDateString } from '@/logic/dates';
+import { calculateEntryStatistics } from '@/logic/entries';
+import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '@/logic/limits';
+import { createFailure, type Result } from '@/logic/result';
+import type { PickedFile } from '@/platform/services';
+import { useWriteData } from '@/state/DataProvider';
+import { useServices } from '@/state/ServicesContext';
+import { waitForNextFrame } from '@/state/useExclusiveTask';
+import { useRepository } from '@/state/useRepository';
+
+import { useErrorReporter } from '../common/useErrorReporter';
+import { RestorePreview } from './RestorePreview';
+
+async function readBackupFile(file: PickedFile): Promise<Result<Backup, BackupError>> {
+  if (file.byteCount !== null && file.byteCount > MAX_BACKUP_BYTES) {
+    return createFailure({ cause: 'tooLarge' });
+  }
+  return file.readText().then(parseBackup, () => createFailure({ cause: 'unreadable' }));
+}
+
+/** The returned function picks a file, validates it, asks for confirmation and replaces all data. */
+export function useRestoreBackup(): () => Promise<void> {
+  const { files } = useServices();
+  const { translate, formatDate } = useLocalizer();
+  const { requestConfirmation, showAlert } = useDialogs();
+  const repository = useRepository();
+  const writeData = useWriteData();
+  const reportRestoreError = useErrorReporter(translate('restore.failed'));
+
+  function showRefusal({ cause, field, location }: BackupError): void {
+    const rowText =
+      location && translate(`restore.row.${location.table}`, { rowNumber: location.rowNumber });
+    playHaptic('error');
+    showAlert({
+      icon: 'close-circle',
+      tone: 'expense',
+      title: translate('restore.refusedTitle'),
+      message: `${translate(`backupError.${cause}`, { maxMegabytes: MAX_BACKUP_MEGABYTES })} ${translate('restore.unchanged')}`,
+      detail: [rowText, field].filter(Boolean).join(': '),
+    });
+  }
+
+  function confirmRestore({ exportedAt, snapshot }: Backup): Promise<boolean> {
+    return requestConfirmation({
+      icon: 'download',
+      title: translate('restore.previewTitle'),
+      message: translate('restore.previewMessage', { date: formatDate(toDateString(exportedAt)) }),
+      confirmLabel: translate('restore.confirm'),
+      content: (
+        <RestorePreview
+          fileStatistics={calculateEntryStatistics(snapshot.entries)}
+          phoneStatistics={repository.getEntryStatistics()}
+          hasUnexportedChanges={repository.getBackupStatus().oldestUnexportedChangeAt !== null}
+        />
+      ),
+    });
+  }
+
+  function replaceAllData({ exportedAt, snapshot }: Backup): void {
+    if (writeData((target) => target.replaceAllData(snapshot, createExportedStatus(exportedAt)))) {
+      showSuccessToast(translate('restore.done'));
+    } else {
+      showErrorToast(translate('restore.failed'));
+    }
+  }
+
+  async function restoreBackup(): Promise<void> {
+    const file = await files.pickFile();
+    if (!file) {
+      return;
+    }
+    const backup = await readBackupFile(file);
+    if (!backup.ok) {
+      showRefusal(backup.error);
+    } else if (await confirmRestore(backup.value)) {
+      await waitForNextFrame();
+      replaceAllData(backup.value);
+    }
+  }
+
+  return () => restoreBackup().catch(reportRestoreError);
+}
