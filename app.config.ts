@@ -57,10 +57,9 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: '#110D0F' },
       },
     ],
-    [
-      '@react-native-community/datetimepicker',
-      { android: { datePicker: { colorAccent: { light: '#C2185B', dark: '#FF7FB0' } } } },
-    ],
+    ['expo-navigation-bar', { enforceContrast: false }],
+    ['./plugins/withAndroidAccentColor', { light: '#C2185B', dark: '#FF7FB0' }],
+    './plugins/withIosBackupExclusion',
   ],
   experiments: { reactCompiler: true },
 };

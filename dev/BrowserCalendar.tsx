@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
 import type { CalendarProps } from '@/components/date/DatePickerContext';

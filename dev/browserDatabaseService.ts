@@ -1,5 +1,4 @@
 import { del, get, set } from 'idb-keyval';
-
 import type { Repository } from '@/db/repository';
 import { openSqliteRepository } from '@/db/sqlite/openSqliteRepository';
 import { createExportedStatus } from '@/logic/backup/status';

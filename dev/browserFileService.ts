@@ -1,4 +1,5 @@
-import type { FileService, PickedFile, ShareOutcome } from '@/platform/services';
+import { createFailure, createSuccess } from '@/logic/result';
+import type { FileService, ShareOutcome } from '@/platform/services';
 
 const objectUrls: string[] = [];
 
@@ -12,15 +13,12 @@ export function downloadFile(fileName: string, content: BlobPart): ShareOutcome 
   return { kind: 'sheetClosed' };
 }
 
-function pickFile(): Promise<PickedFile | null> {
+function pickFile(): Promise<File | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
     input.addEventListener('cancel', () => resolve(null));
-    input.addEventListener('change', () => {
-      const file = input.files?.[0];
-      resolve(file ? { byteCount: file.size, readText: () => file.text() } : null);
-    });
+    input.addEventListener('change', () => resolve(input.files?.[0] ?? null));
     input.click();
   });
 }
@@ -30,6 +28,12 @@ export const browserFileService: FileService = {
   async shareText(text) {
     downloadFile('doughbook-report.txt', text);
   },
-  pickFile,
+  async pickTextFile(maxByteCount) {
+    const file = await pickFile();
+    if (!file) {
+      return null;
+    }
+    return file.size > maxByteCount ? createFailure('tooLarge') : createSuccess(await file.text());
+  },
   deleteExportedFiles: () => objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url)),
 };

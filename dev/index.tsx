@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
+import './inputSelection';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
-
 import { App } from '@/App';
 import type { Services } from '@/platform/services';
 

@@ -1,5 +1,4 @@
 import { randomLcg } from 'd3-random';
-
 import { sumBy } from '@/logic/arithmetic';
 import { DEFAULT_CATEGORIES, getCategoryById } from '@/logic/categories';
 import { getTrailingRange, listDates, toLocalNoon, type DateString } from '@/logic/dates';

@@ -81,10 +81,9 @@ export class SqlJsDatabase {
 
   /** Returns the database file. sql.js reopens the connection for this, which resets its state. */
   exportBytes(): Uint8Array {
-    const [[foreignKeysSetting]] = this.database.exec('PRAGMA foreign_keys')[0].values;
     const bytes = this.database.export();
     this.statementsBySource.clear();
-    this.database.exec(`PRAGMA foreign_keys = ${foreignKeysSetting}`);
+    this.database.exec('PRAGMA foreign_keys = ON');
     return bytes;
   }
 
@@ -106,8 +105,11 @@ export class SqlJsDatabase {
   }
 }
 
+let sqlJsPromise: ReturnType<typeof initSqlJs> | undefined;
+
 /** Opens a copy of the database file `bytes`, or an empty database. */
 export async function openSqlJsDatabase(bytes?: Uint8Array): Promise<SqlJsDatabase> {
-  const sqlJs = await initSqlJs();
+  sqlJsPromise ??= initSqlJs();
+  const sqlJs = await sqlJsPromise;
   return new SqlJsDatabase(new sqlJs.Database(bytes && new Uint8Array(bytes)));
 }

@@ -9,7 +9,13 @@ import { AppText } from './AppText';
 import { useLayoutWidths } from './layout/AppFrame';
 
 /** A long figure takes a smaller step of the type scale instead of breaking between its digits. */
-export const HERO_VARIANTS: readonly TextVariant[] = ['hero', 'heroCompact', 'figure', 'title'];
+export const HERO_VARIANTS: readonly TextVariant[] = [
+  'hero',
+  'heroCompact',
+  'figure',
+  'title',
+  'labelStrong',
+];
 
 interface HeroFigureProps {
   value: string;
@@ -17,14 +23,22 @@ interface HeroFigureProps {
   align?: TextStyle['textAlign'];
   /** Defaults to the content width of a card. */
   maxWidth?: number;
+  /** Largest first. */
+  variants?: readonly TextVariant[];
 }
 
-export function HeroFigure({ value, color, align, maxWidth }: HeroFigureProps): ReactElement {
+export function HeroFigure({
+  value,
+  color,
+  align,
+  maxWidth,
+  variants = HERO_VARIANTS,
+}: HeroFigureProps): ReactElement {
   const { cardContentWidth } = useLayoutWidths();
   const { selectFittingVariant } = useTextMetrics();
   return (
     <AppText
-      variant={selectFittingVariant(value, HERO_VARIANTS, maxWidth ?? cardContentWidth)}
+      variant={selectFittingVariant(value, variants, maxWidth ?? cardContentWidth)}
       color={color}
       align={align}
     >

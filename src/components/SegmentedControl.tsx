@@ -9,6 +9,7 @@ import { useTextMetrics } from '@/theme/useTextMetrics';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { useLayoutWidths } from './layout/AppFrame';
+import { calculateSegmentCells } from './segmentLayout';
 
 const THUMB_INSET = 3;
 const TIMING = { duration: DURATION_MS.control };
@@ -23,7 +24,6 @@ export interface SegmentedControlProps<Value> {
   container?: 'card' | 'screen';
 }
 
-/** Segments are of equal width. They wrap onto further rows when a label would not fit. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -37,19 +37,13 @@ export function SegmentedControl<Value extends string | number>({
   const { screenContentWidth, cardContentWidth } = useLayoutWidths();
 
   const width = container === 'card' ? cardContentWidth : screenContentWidth;
-  const labelWidth = Math.max(
-    ...options.map((option) => estimateTextWidth(getOptionLabel(option), 'label')),
+  const cells = calculateSegmentCells(
+    options.map((option) => estimateTextWidth(getOptionLabel(option), 'label')),
+    width,
   );
-  const columnCount =
-    [options.length, options.length / 2].find(
-      (count) => Number.isInteger(count) && count * labelWidth <= width,
-    ) ?? 1;
-  const cellWidthPct = 100 / columnCount;
-  const cellHeightPct = (100 * columnCount) / options.length;
-
-  const selectedIndex = options.indexOf(value);
-  const thumbLeft = `${(selectedIndex % columnCount) * cellWidthPct}%` as const;
-  const thumbTop = `${Math.floor(selectedIndex / columnCount) * cellHeightPct}%` as const;
+  const selectedCell = cells[options.indexOf(value)];
+  const thumbLeft = `${selectedCell.left}%` as const;
+  const thumbTop = `${selectedCell.top}%` as const;
   const thumbPosition = useAnimatedStyle(() => ({
     left: withTiming(thumbLeft, TIMING),
     top: withTiming(thumbTop, TIMING),
@@ -64,19 +58,19 @@ export function SegmentedControl<Value extends string | number>({
       <Animated.View
         style={[
           styles.thumbCell,
-          { width: `${cellWidthPct}%`, height: `${cellHeightPct}%` },
+          { width: `${selectedCell.width}%`, height: `${selectedCell.height}%` },
           thumbPosition,
         ]}
       >
         <View style={[styles.thumb, { backgroundColor: colors.selectedSegment }]} />
       </Animated.View>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <AppPressable
           key={option}
           role="radio"
           aria-checked={option === value}
           onPress={() => option !== value && onChange(option)}
-          style={[styles.segment, { flexBasis: `${Math.floor(cellWidthPct)}%` }]}
+          style={[styles.segment, { flexBasis: `${Math.floor(cells[index].width)}%` }]}
         >
           <AppText
             variant="label"

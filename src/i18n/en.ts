@@ -91,6 +91,7 @@ export const en = {
   'record.expense': 'Flour, gas, packaging and more',
 
   'form.optional': 'Optional',
+  'form.amountPlaceholder': 'Enter amount',
   'form.note': 'Note',
   'form.quantity': 'Quantity',
   'form.increase': 'Increase {{field}}',
@@ -184,7 +185,7 @@ export const en = {
   'history.emptyHint': 'Every batch, sale and expense you record is listed here, newest first.',
   'history.startRecording': 'Start recording',
   'history.noMatches': 'No matching records',
-  'history.noMatchesHint': 'Try another word, another type or other dates.',
+  'history.noMatchesHint': 'Try other words, types or dates.',
   'history.clearFilters': 'Clear filters',
 
   'reports.empty': 'No data for this period',
@@ -221,15 +222,14 @@ export const en = {
   'cost.mode.manual': 'Manual',
   'cost.productionCost': 'Production cost',
   'cost.noProduction': 'Record production first',
-  'cost.noProductionHint': 'No donuts were recorded as made on these dates.',
-  'cost.manualHint': 'Enter what a batch cost and how many donuts it made.',
+  'cost.noProductionHint': 'No donuts were made on these dates.',
+  'cost.manualHint': 'Enter the cost and size of a batch.',
   'cost.noCostHint':
     'Record what you spent on ingredients, packaging and gas to see the real cost.',
   'cost.profitPerDonut': '{{amount}} profit per donut',
   'cost.lossPerDonut': '{{amount}} loss per donut',
   'cost.averagePrice': 'At your average price of {{price}}, before other costs',
   'cost.targetMargin': 'Target margin',
-  'cost.targetMarginHint': 'Optional, in percent',
   'cost.suggestedPrice': 'Suggested price',
   'cost.shortRange':
     'One big purchase can swing a short range. {{dayCount}} days gives a steadier cost.',

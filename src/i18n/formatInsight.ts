@@ -24,7 +24,7 @@ export function formatInsight(
   categories: readonly ExpenseCategory[],
   localizer: Localizer,
 ): string {
-  const { translate, formatAmount, formatDatePattern, formatPercent, language } = localizer;
+  const { translate, formatAmount, formatDate, formatPercent, language } = localizer;
   switch (insight.kind) {
     case 'unsold':
       return translate(insight.includesToday ? 'insight.unsoldSoFar' : 'insight.unsold', {
@@ -34,7 +34,7 @@ export function formatInsight(
       return translate('insight.loss');
     case 'bestDay':
       return translate('insight.bestDay', {
-        day: formatDatePattern(insight.date, 'dddd D MMM'),
+        day: formatDate(insight.date),
         amount: formatAmount(insight.turnover),
       });
     case 'largestExpense':

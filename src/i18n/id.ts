@@ -70,8 +70,7 @@ export const id: Messages = {
   'period.next.month': 'Bulan berikutnya',
 
   'home.emptyToday': 'Belum ada catatan hari ini',
-  'home.emptyTodayHint':
-    'Mulai dari donat yang Anda buat. Tambahkan penjualan dan pengeluaran sepanjang hari.',
+  'home.emptyTodayHint': 'Mulai dari donat yang dibuat, lalu catat penjualan dan pengeluaran.',
   'home.emptyDay': 'Tidak ada catatan pada tanggal ini',
   'home.emptyDayHint': 'Ada yang terlewat? Tombol di bawah mencatatnya pada tanggal ini.',
   'home.backToToday': 'Kembali ke hari ini',
@@ -86,6 +85,7 @@ export const id: Messages = {
   'record.expense': 'Tepung, gas, kemasan, dan lainnya',
 
   'form.optional': 'Opsional',
+  'form.amountPlaceholder': 'Isi nominal',
   'form.note': 'Catatan',
   'form.quantity': 'Jumlah',
   'form.increase': 'Tambah {{field}}',
@@ -228,7 +228,6 @@ export const id: Messages = {
   'cost.lossPerDonut': 'Rugi {{amount}} per donat',
   'cost.averagePrice': 'Pada harga rata-rata {{price}}, sebelum biaya lain',
   'cost.targetMargin': 'Target margin',
-  'cost.targetMarginHint': 'Opsional, dalam persen',
   'cost.suggestedPrice': 'Saran harga jual',
   'cost.shortRange':
     'Satu belanja besar sangat memengaruhi rentang pendek. Rentang {{dayCount}} hari lebih stabil.',

@@ -19,6 +19,9 @@ export function createTranslator(language: Language): Translate {
   // Keys are flat and contain ".", the default separator for nested keys.
   const i18n = new I18n({ en, id }, { locale: language, defaultSeparator: '/' });
   i18n.pluralization.register('id', () => ['other']);
+  // The default replaces one placeholder at a time, and so also replaces those inside user text.
+  i18n.interpolate = (_i18n, message, options) =>
+    message.replace(/\{\{(\w+)\}\}/g, (_placeholder, name: string) => options[name]);
 
   return (key: MessageKey, parameters: MessageParameters = {}) => {
     const formattedParameters = Object.fromEntries(

@@ -28,6 +28,10 @@ export function isValidDate(text: string): boolean {
   return isDateInRange(text, SUPPORTED_DATE_RANGE) && toDateString(toLocalNoon(text)) === text;
 }
 
+export function getEarlierDate(first: DateString, second: DateString): DateString {
+  return first < second ? first : second;
+}
+
 export function addDays(date: DateString, dayCount: number): DateString {
   return toDateString(dayjs(toLocalNoon(date)).add(dayCount, 'day').toDate());
 }

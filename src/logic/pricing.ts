@@ -1,5 +1,5 @@
 import { calculateMarginPct, divideRounded } from './arithmetic';
-import { countDaysInRange, type DateRange, type DateString } from './dates';
+import { countDaysInRange, getEarlierDate, type DateRange, type DateString } from './dates';
 
 /** Long enough to spread a bulk purchase over the donuts made from it. */
 export const DEFAULT_COST_DAY_COUNT = 30;
@@ -29,5 +29,5 @@ export function calculateSuggestedPrice(costPerDonut: number, targetMarginPct: n
 
 /** Days after `today` do not count, so a month that has just begun is a short range. */
 export function isShortCostRange({ start, end }: DateRange, today: DateString): boolean {
-  return countDaysInRange({ start, end: end < today ? end : today }) < SHORTEST_MONTH_DAY_COUNT;
+  return countDaysInRange({ start, end: getEarlierDate(end, today) }) < SHORTEST_MONTH_DAY_COUNT;
 }

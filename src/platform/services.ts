@@ -1,5 +1,6 @@
 import type { DatePicker } from '@/components/date/DatePickerContext';
 import type { Repository } from '@/db/repository';
+import type { Result } from '@/logic/result';
 import type { ThemeSetting } from '@/logic/settings';
 
 export type ExportFormat = 'json' | 'csv' | 'db';
@@ -14,11 +15,7 @@ export interface TextFile {
 /** The share sheet does not report whether the user completed or cancelled it. */
 export type ShareOutcome = { kind: 'sheetClosed' } | { kind: 'unavailable'; filePath: string };
 
-export interface PickedFile {
-  /** Some document providers report 0 or null for a file that has content. */
-  byteCount: number | null;
-  readText: () => Promise<string>;
-}
+export type PickedText = Result<string, 'tooLarge' | 'unreadable'>;
 
 export interface DatabaseService {
   openRepository: () => Promise<Repository>;
@@ -32,7 +29,7 @@ export interface FileService {
   shareFile: (file: TextFile) => Promise<ShareOutcome>;
   shareText: (text: string) => Promise<void>;
   /** Resolves with null when the user cancels. */
-  pickFile: () => Promise<PickedFile | null>;
+  pickTextFile: (maxByteCount: number) => Promise<PickedText | null>;
   deleteExportedFiles: () => void;
 }
 

@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -66,11 +67,13 @@ export function PresentationProvider({
     hideSplashScreen();
   }, []);
 
+  const systemBarStyle = theme.colorScheme === 'dark' ? 'light' : 'dark';
   return (
     <ThemeContext value={theme}>
       <LocalizerContext value={localizer}>
         <DatePickerContext value={{ datePicker, weekStart: settings.weekStart }}>
-          <StatusBar style={theme.colorScheme === 'dark' ? 'light' : 'dark'} />
+          <StatusBar style={systemBarStyle} />
+          <NavigationBar style={systemBarStyle} />
           <AppFrame>
             <SheetProvider>{children}</SheetProvider>
           </AppFrame>

@@ -10,13 +10,21 @@ interface Segment {
   color: string;
 }
 
+interface ProportionBarProps {
+  segments: readonly Segment[];
+  height?: number;
+}
+
 /** Decorative: the caller also states each value as text. Segments of 0 or less are omitted. */
-export function ProportionBar({ segments }: { segments: readonly Segment[] }): ReactElement {
+export function ProportionBar({ segments, height = 14 }: ProportionBarProps): ReactElement {
   const { colors } = useTheme();
   const visibleSegments = segments.filter(({ value }) => Number.isSafeInteger(value) && value > 0);
   const total = sumBy(visibleSegments, (segment) => segment.value);
   return (
-    <View aria-hidden style={[styles.bar, total === 0 && { backgroundColor: colors.fill }]}>
+    <View
+      aria-hidden
+      style={[styles.bar, { height }, total === 0 && { backgroundColor: colors.fill }]}
+    >
       {visibleSegments.map(({ value, color }, index) => (
         <View
           key={index}
@@ -28,6 +36,6 @@ export function ProportionBar({ segments }: { segments: readonly Segment[] }): R
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 14, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: RADIUS.round },
+  bar: { flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: RADIUS.round },
   segment: { flexBasis: 0, minWidth: 3 },
 });

@@ -17,8 +17,9 @@ import { useLayoutWidths } from '../layout/AppFrame';
 import { layoutStyles } from '../layout/layoutStyles';
 import { TOAST_TYPE, type ToastContent } from './toast';
 
-/** Height at font scale 1 of one row of bottom controls: tab bar, quick buttons or Save. */
-const BOTTOM_ROW_HEIGHT = 66;
+// One row of bottom controls (tab bar, quick buttons or Save) is its padding plus a line of text.
+const BOTTOM_ROW_PADDING = 44;
+const BOTTOM_ROW_TEXT_HEIGHT = 22;
 
 function ToastCard({ outcome, message, onUndo }: ToastContent): ReactElement {
   const { colors } = useTheme();
@@ -29,8 +30,8 @@ function ToastCard({ outcome, message, onUndo }: ToastContent): ReactElement {
 
   // A margin follows navigation, whereas the library's bottomOffset is fixed when a toast appears.
   const bottomRowCount = usePathname() === '/' ? 2 : 1;
-  const marginBottom =
-    insets.bottom + bottomRowCount * BOTTOM_ROW_HEIGHT * Math.max(1, fontScale) + SPACING.xs;
+  const bottomRowHeight = BOTTOM_ROW_PADDING + BOTTOM_ROW_TEXT_HEIGHT * fontScale;
+  const marginBottom = insets.bottom + bottomRowCount * bottomRowHeight + SPACING.xs;
 
   return (
     <View
@@ -49,7 +50,8 @@ function ToastCard({ outcome, message, onUndo }: ToastContent): ReactElement {
         {message}
       </AppText>
       {onUndo && (
-        <AppPressable onPress={onUndo}>
+        // The library's pan responder would otherwise cancel a press that moves by 2 points.
+        <AppPressable onPress={onUndo} cancelable={false}>
           <AppText variant="bodyStrong" color="toastAction" align="right">
             {translate('action.undo')}
           </AppText>
@@ -75,6 +77,7 @@ export function ToastHost(): ReactElement {
       position="bottom"
       bottomOffset={0}
       avoidKeyboard={false}
+      swipeable={false}
       visibilityTime={DURATION_MS.toastVisible}
       animationConfig={{ type: 'timing', duration }}
     />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLocalizer } from '@/i18n/LocalizerContext';
 import { SPACING } from '@/theme/metrics';
 import { useTextMetrics } from '@/theme/useTextMetrics';
 
@@ -25,16 +26,26 @@ export function AmountField({
   autoFocus,
   children,
 }: AmountFieldProps): ReactElement {
+  const { translate } = useLocalizer();
   const { estimateTextWidth, selectFittingVariant } = useTextMetrics();
   const { cardContentWidth } = useLayoutWidths();
-  const variant = selectFittingVariant(value, ['figure', 'title'], cardContentWidth - SPACING.sm);
-  const width = Math.max(MIN_INPUT_WIDTH, estimateTextWidth(value, variant) + SPACING.sm);
+  // A placeholder of 0 would look like a value, because 0 is a valid amount.
+  const placeholder = translate('form.amountPlaceholder');
+  const variant =
+    value === ''
+      ? 'body'
+      : selectFittingVariant(value, ['figure', 'title'], cardContentWidth - SPACING.sm);
+  const width = Math.max(
+    MIN_INPUT_WIDTH,
+    estimateTextWidth(value || placeholder, variant) + SPACING.sm,
+  );
   const input = (
     <AmountInput
       label={label}
       variant={variant}
       value={value}
       onChangeText={onChange}
+      placeholder={placeholder}
       autoFocus={autoFocus}
       style={[styles.input, { width }]}
     />

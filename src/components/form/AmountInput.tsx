@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { parseAmount } from '@/logic/input/numbers';
 
-import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { NumberInput, type NumberInputProps } from './NumberInput';
 
-interface AmountInputProps extends AppTextInputProps {
-  value: string;
+interface AmountInputProps extends NumberInputProps {
   onChangeText: (text: string) => void;
 }
 
@@ -26,13 +25,12 @@ export function AmountInput({
   }
 
   return (
-    <AppTextInput
+    <NumberInput
       value={value}
       onChangeText={onChangeText}
       onBlur={formatValue}
       placeholder={formatAmount(0)}
       keyboardType={moneyFormat.decimals === 0 ? 'number-pad' : 'decimal-pad'}
-      selectTextOnFocus
       {...inputProps}
     />
   );

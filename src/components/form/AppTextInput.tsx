@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { ColorName } from '@/theme/colors';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
@@ -7,6 +7,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { getTextStyle, type TextVariant } from '@/theme/typography';
 
 export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   variant: TextVariant;
   color?: ColorName;
@@ -27,6 +28,8 @@ export function AppTextInput({
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      // iOS derives the caret from this colour. Android would paint it opaquely behind selected text.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       returnKeyType="done"
       style={[styles.input, { fontFamily, fontSize, color: colors[color] }, style]}
       {...inputProps}

@@ -1,14 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { Button, type ButtonProps } from '../Button';
-import { layoutStyles } from '../layout/layoutStyles';
-import { Screen } from '../layout/Screen';
+import { KeyboardScrollView, Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Notice } from '../Notice';
 
@@ -35,14 +34,9 @@ export function FormScreen({
   return (
     <Screen>
       <ScreenHeader title={title} hasBackButton />
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layoutStyles.scrollContent}
-        style={layoutStyles.fill}
-      >
+      <KeyboardScrollView focusedInputMargin={footerHeight + FOCUSED_INPUT_MARGIN}>
         {children}
-      </KeyboardAwareScrollView>
+      </KeyboardScrollView>
       {/* The open keyboard covers the bottom inset, so the footer rises by that much less. */}
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}

@@ -10,7 +10,7 @@ import { useTextMetrics } from '@/theme/useTextMetrics';
 import { HERO_VARIANTS } from '../HeroFigure';
 import { IconButton } from '../IconButton';
 import { useLayoutWidths } from '../layout/AppFrame';
-import { AppTextInput } from './AppTextInput';
+import { NumberInput } from './NumberInput';
 import type { FieldProps } from './useForm';
 
 const SIZES = {
@@ -23,7 +23,8 @@ interface StepperProps extends FieldProps<string> {
   rule: IntegerRule;
   step?: number;
   size?: keyof typeof SIZES;
-  placeholder?: string;
+  /** A unit that follows a stepped value and serves as the placeholder. */
+  suffix?: string;
   autoFocus?: boolean;
 }
 
@@ -36,7 +37,7 @@ export function Stepper({
   rule,
   step = 1,
   size = 'regular',
-  placeholder = '0',
+  suffix = '',
   autoFocus,
 }: StepperProps): ReactElement {
   const { colors, tints } = useTheme();
@@ -54,7 +55,7 @@ export function Stepper({
   const isInvalid = errorMessage !== undefined;
 
   function changeBy(delta: number): void {
-    onChange(String(stepInteger(value, delta, rule, language)));
+    onChange(`${stepInteger(value, delta, rule, language)}${suffix}`);
   }
 
   return (
@@ -70,15 +71,13 @@ export function Stepper({
         label={translate('form.decrease', { field: label })}
         onPress={() => changeBy(-step)}
       />
-      <AppTextInput
+      <NumberInput
         label={label}
         variant={variant}
         color={isInvalid ? 'expense' : 'text'}
         value={value}
         onChangeText={onChange}
-        placeholder={placeholder}
-        keyboardType="number-pad"
-        selectTextOnFocus
+        placeholder={suffix || '0'}
         autoFocus={autoFocus}
         style={[styles.input, { width }]}
       />

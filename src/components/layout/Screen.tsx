@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/theme/metrics';
@@ -25,20 +26,46 @@ interface ScreenScrollViewProps {
   children: ReactNode;
 }
 
+interface KeyboardScrollViewProps extends ScreenScrollViewProps {
+  /** Distance to keep between the focused input and the keyboard. */
+  focusedInputMargin?: number;
+}
+
+function useScrollViewProps(hasBottomInset = false): ScrollViewProps {
+  const insets = useSafeAreaInsets();
+  return {
+    // By default the first tap on a control would only close the keyboard.
+    keyboardShouldPersistTaps: 'handled',
+    style: layoutStyles.fill,
+    contentContainerStyle: [
+      styles.content,
+      { paddingBottom: SPACING.lg + (hasBottomInset ? insets.bottom : 0) },
+    ],
+  };
+}
+
 export function ScreenScrollView({
-  hasBottomInset = false,
+  hasBottomInset,
   children,
 }: ScreenScrollViewProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const scrollViewProps = useScrollViewProps(hasBottomInset);
+  return <ScrollView {...scrollViewProps}>{children}</ScrollView>;
+}
+
+/** Edge-to-edge Android does not resize the window for the keyboard, so the content must make room. */
+export function KeyboardScrollView({
+  hasBottomInset,
+  focusedInputMargin,
+  children,
+}: KeyboardScrollViewProps): ReactElement {
+  const scrollViewProps = useScrollViewProps(hasBottomInset);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        layoutStyles.scrollContent,
-        hasBottomInset && { paddingBottom: SPACING.lg + insets.bottom },
-      ]}
-    >
+    <KeyboardAwareScrollView bottomOffset={focusedInputMargin} {...scrollViewProps}>
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+});

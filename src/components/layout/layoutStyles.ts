@@ -24,11 +24,4 @@ export const layoutStyles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: 10,
   },
-  /** The padded content of a screen's scroll view. */
-  scrollContent: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.lg,
-  },
 });

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
+import { TEXT_SCALE_FACTORS } from '@/theme/typography';
 import { useTextMetrics } from '@/theme/useTextMetrics';
 
 import { AppPressable } from '../AppPressable';
@@ -20,15 +21,20 @@ const TABS = [
   { routeName: 'settings', labelKey: 'tab.settings', icon: 'settings' },
 ] as const;
 
+/** React Native maps the role "tab" to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Replaces the default tab bar, which has a fixed height and truncates large labels. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, textScaleFactor } = useTheme();
   const { translate } = useLocalizer();
   const { estimateTextWidth } = useTextMetrics();
   const { screenWidth } = useLayoutWidths();
   const hasEqualWidths = TABS.every(
     ({ labelKey }) => estimateTextWidth(translate(labelKey), 'axis') <= screenWidth / TABS.length,
   );
+  // Five labels fit a narrow phone up to Extra large. Beyond that, iOS magnifies a held tab.
+  const maxSystemFontScale = TEXT_SCALE_FACTORS.xl / textScaleFactor;
 
   return (
     <View
@@ -48,14 +54,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <AppPressable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={translate(labelKey)}
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={translate(labelKey)}
             onPress={() => navigation.navigate(routeName)}
             style={[styles.tab, hasEqualWidths && styles.equalWidthTab]}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
-            <AppText variant="axis" color={color} align="center">
+            <AppText
+              variant="axis"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={maxSystemFontScale}
+            >
               {translate(labelKey)}
             </AppText>
           </AppPressable>

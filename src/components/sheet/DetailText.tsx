@@ -10,8 +10,8 @@ import { AppText } from '../AppText';
 export function DetailText({ text }: { text: string }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.box, { backgroundColor: colors.background }]}>
-      <AppText variant="label" align="center" selectable>
+    <View style={[styles.box, { borderColor: colors.outline }]}>
+      <AppText variant="bodySmall" align="center" selectable>
         {text}
       </AppText>
     </View>
@@ -19,5 +19,5 @@ export function DetailText({ text }: { text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { padding: SPACING.md, borderRadius: RADIUS.control },
+  box: { padding: SPACING.md, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADIUS.control },
 });

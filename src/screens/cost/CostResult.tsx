@@ -9,7 +9,9 @@ import { useScreenNavigation } from '@/components/navigation/useScreenNavigation
 import { TextButton } from '@/components/TextButton';
 import { NO_VALUE } from '@/i18n/figureFormatter';
 import { useLocalizer } from '@/i18n/LocalizerContext';
+import { getEarlierDate, type DateRange, type DateString } from '@/logic/dates';
 import { calculateDonutProfit } from '@/logic/pricing';
+import { useToday } from '@/state/useToday';
 import { CHART_COLORS } from '@/theme/colors';
 import { SPACING } from '@/theme/metrics';
 
@@ -20,6 +22,7 @@ interface CostResultProps {
   mode: CostMode;
   costPerDonut: number | null;
   avgPrice: number | null;
+  dateRange: DateRange;
 }
 
 function Caption({ text }: { text: string }): ReactElement {
@@ -30,9 +33,10 @@ function Caption({ text }: { text: string }): ReactElement {
   );
 }
 
-function NoProduction(): ReactElement {
+function NoProduction({ lastDate }: { lastDate: DateString }): ReactElement {
   const { translate } = useLocalizer();
   const { openScreen } = useScreenNavigation();
+  const date = getEarlierDate(lastDate, useToday());
   return (
     <View style={styles.noProduction}>
       <Donut size={72} glaze="strawberry" glazedFraction={0.3} />
@@ -43,7 +47,7 @@ function NoProduction(): ReactElement {
       <TextButton
         icon="add"
         label={translate('production.add')}
-        onPress={() => openScreen('/production')}
+        onPress={() => openScreen({ pathname: '/production', params: { date } })}
       />
     </View>
   );
@@ -82,7 +86,12 @@ function DonutProfit({
   );
 }
 
-export function CostResult({ mode, costPerDonut, avgPrice }: CostResultProps): ReactElement {
+export function CostResult({
+  mode,
+  costPerDonut,
+  avgPrice,
+  dateRange,
+}: CostResultProps): ReactElement {
   const { translate, formatAmount } = useLocalizer();
   if (costPerDonut !== null) {
     return (
@@ -93,7 +102,7 @@ export function CostResult({ mode, costPerDonut, avgPrice }: CostResultProps): R
     );
   }
   if (mode === 'records') {
-    return <NoProduction />;
+    return <NoProduction lastDate={dateRange.end} />;
   }
   return (
     <>

@@ -1,15 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
 import { CardList } from '@/components/CardList';
 import { AmountField } from '@/components/form/AmountField';
 import { StepperField } from '@/components/form/StepperField';
 import { useForm } from '@/components/form/useForm';
-import { layoutStyles } from '@/components/layout/layoutStyles';
-import { Screen } from '@/components/layout/Screen';
+import { KeyboardScrollView, Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useLocalizer } from '@/i18n/LocalizerContext';
@@ -18,7 +15,6 @@ import { parseAmount, parseQuantity, QUANTITY_RULE } from '@/logic/input/numbers
 import { calculateCostPerDonut, DEFAULT_COST_DAY_COUNT } from '@/logic/pricing';
 import { useSummary } from '@/state/queryHooks';
 import { useToday } from '@/state/useToday';
-import { SPACING } from '@/theme/metrics';
 
 import { COST_MODES, CostResult, type CostMode } from './CostResult';
 import { RecordedCostCard, RecordedCostNotice } from './RecordedCost';
@@ -37,7 +33,6 @@ function useInitialRange(): DateRange {
 
 export function CostScreen(): ReactElement {
   const { translate, moneyFormat, language } = useLocalizer();
-  const insets = useSafeAreaInsets();
   const initialRange = useInitialRange();
   const [mode, setMode] = useState<CostMode>('records');
   const [dateRange, setDateRange] = useState(initialRange);
@@ -55,15 +50,7 @@ export function CostScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={translate('cost.title')} hasBackButton />
-      <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_INPUT_MARGIN}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          layoutStyles.scrollContent,
-          { paddingBottom: SPACING.lg + insets.bottom },
-        ]}
-        style={layoutStyles.fill}
-      >
+      <KeyboardScrollView focusedInputMargin={FOCUSED_INPUT_MARGIN} hasBottomInset>
         <Card>
           <SegmentedControl
             label={translate('cost.mode')}
@@ -72,7 +59,12 @@ export function CostScreen(): ReactElement {
             value={mode}
             onChange={setMode}
           />
-          <CostResult mode={mode} costPerDonut={costPerDonut} avgPrice={summary.avgPrice} />
+          <CostResult
+            mode={mode}
+            costPerDonut={costPerDonut}
+            avgPrice={summary.avgPrice}
+            dateRange={dateRange}
+          />
         </Card>
         {mode === 'records' ? (
           <RecordedCostCard dateRange={dateRange} summary={summary} onChangeRange={setDateRange} />
@@ -91,7 +83,7 @@ export function CostScreen(): ReactElement {
         )}
         <TargetMarginCard costPerDonut={costPerDonut} />
         {mode === 'records' && <RecordedCostNotice dateRange={dateRange} summary={summary} />}
-      </KeyboardAwareScrollView>
+      </KeyboardScrollView>
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import { AppText } from '@/components/AppText';
 import { CardList } from '@/components/CardList';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { StepperField } from '@/components/form/StepperField';
+import { HeroFigure } from '@/components/HeroFigure';
+import { useLayoutWidths } from '@/components/layout/AppFrame';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import { parseTargetMarginPct, TARGET_MARGIN_RULE } from '@/logic/input/numbers';
@@ -18,6 +20,7 @@ const PRESET_MARGINS_PCT = [30, 40, 50, 60];
 function SuggestedPrice({ price }: { price: number }): ReactElement {
   const { tints } = useTheme();
   const { translate, formatAmount } = useLocalizer();
+  const { cardContentWidth } = useLayoutWidths();
   const label = translate('cost.suggestedPrice');
   return (
     <View
@@ -28,9 +31,12 @@ function SuggestedPrice({ price }: { price: number }): ReactElement {
       <AppText variant="label" color="revenue">
         {label}
       </AppText>
-      <AppText variant="figure" color="revenue">
-        {formatAmount(price)}
-      </AppText>
+      <HeroFigure
+        value={formatAmount(price)}
+        color="revenue"
+        variants={['figure', 'title']}
+        maxWidth={cardContentWidth - 2 * SPACING.md}
+      />
     </View>
   );
 }
@@ -45,8 +51,8 @@ export function TargetMarginCard({ costPerDonut }: { costPerDonut: number | null
     <CardList>
       <StepperField
         label={translate('cost.targetMargin')}
-        hint={translate('cost.targetMarginHint')}
-        placeholder="%"
+        hint={translate('form.optional')}
+        suffix="%"
         rule={TARGET_MARGIN_RULE}
         step={MARGIN_STEP_PCT}
         value={marginText}
@@ -59,7 +65,7 @@ export function TargetMarginCard({ costPerDonut }: { costPerDonut: number | null
               key={marginPct}
               label={formatPercent(marginPct)}
               isSelected={marginPct === targetMarginPct}
-              onPress={() => setMarginText(String(marginPct))}
+              onPress={() => setMarginText(formatPercent(marginPct))}
             />
           ))}
         </ChipGroup>

@@ -30,7 +30,9 @@ export function useDeleteAllData(): DeleteAllData {
     if (outcomeKey === 'deleteData.done') {
       showSuccessToast(translate(outcomeKey));
       // A reset remounts the tabs, which also clears their selected dates and filters.
-      navigation.dispatch(CommonActions.reset({ routes: [{ name: '(tabs)' }] }));
+      navigation.dispatch((state) =>
+        CommonActions.reset({ ...state, index: 0, routes: [{ name: '(tabs)' }] }),
+      );
     }
   }, [outcomeKey, translate, navigation]);
 

@@ -126,7 +126,13 @@ export function EntryRow({
 }
 
 const styles = StyleSheet.create({
-  row: { marginHorizontal: SPACING.lg, paddingHorizontal: SPACING.lg },
+  // Rows overlap by a point, which hides the seam between cells at fractional offsets.
+  row: {
+    marginHorizontal: SPACING.lg,
+    marginBottom: -1,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: 1,
+  },
   firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, paddingTop: 2 },
   lastRow: {
     borderBottomLeftRadius: RADIUS.card,

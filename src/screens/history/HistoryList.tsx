@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ScreenScrollView } from '@/components/layout/Screen';
+import { KeyboardScrollView } from '@/components/layout/Screen';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import type { DateString } from '@/logic/dates';
 import type { Entry } from '@/logic/entries';
@@ -49,7 +49,7 @@ export function HistoryList({ filter, onClearFilter }: HistoryListProps): ReactE
 
   if (entries.length === 0) {
     return (
-      <ScreenScrollView>
+      <KeyboardScrollView>
         <EmptyState
           kind="problem"
           title={translate('history.noMatches')}
@@ -61,7 +61,7 @@ export function HistoryList({ filter, onClearFilter }: HistoryListProps): ReactE
             onPress={onClearFilter}
           />
         </EmptyState>
-      </ScreenScrollView>
+      </KeyboardScrollView>
     );
   }
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen, ScreenScrollView } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -6,6 +7,7 @@ import { useLocalizer } from '@/i18n/LocalizerContext';
 import { getDayRange } from '@/logic/dates';
 import { useSummary } from '@/state/queryHooks';
 import { useToday } from '@/state/useToday';
+import { MIN_BUTTON_HEIGHT } from '@/theme/metrics';
 
 import { EntryTypeCard } from './EntryTypeCard';
 
@@ -22,7 +24,12 @@ export function RecordScreen(): ReactElement {
         />
         <EntryTypeCard type="sale" todayTotal={formatAmount(summary.turnover)} />
         <EntryTypeCard type="expense" todayTotal={formatAmount(summary.expenses)} />
+        <View style={styles.toastSpace} />
       </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  toastSpace: { height: MIN_BUTTON_HEIGHT },
+});

@@ -13,24 +13,13 @@ import { CHART_COLORS } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
 
+const BAR_HEIGHT = 10;
+
 export function TotalsCard({ summary }: { summary: PeriodSummary }): ReactElement {
-  const { tints } = useTheme();
+  const { colors, tints } = useTheme();
   const { translate, formatAmount, formatMargin, getResultLabel } = useLocalizer();
   const { turnover, expenses, result, marginPct } = summary;
   const resultTone = result < 0 ? 'expense' : 'profit';
-
-  // With a profit the bar divides the turnover; with a loss it divides the expenses into the part
-  // that the turnover covers and the rest.
-  const segments =
-    result < 0
-      ? [
-          { value: turnover, color: CHART_COLORS.revenue },
-          { value: -result, color: CHART_COLORS.expense },
-        ]
-      : [
-          { value: expenses, color: CHART_COLORS.expense },
-          { value: result, color: CHART_COLORS.profit },
-        ];
 
   return (
     <Card>
@@ -49,7 +38,23 @@ export function TotalsCard({ summary }: { summary: PeriodSummary }): ReactElemen
           <HeroFigure value={formatAmount(result)} color={resultTone} />
         </View>
       </View>
-      <ProportionBar segments={segments} />
+      {/* Two bars on one scale. A profit extends the expenses; a loss leaves the turnover short. */}
+      <View style={styles.bars}>
+        <ProportionBar
+          segments={[
+            { value: turnover, color: CHART_COLORS.revenue },
+            { value: -result, color: colors.fill },
+          ]}
+          height={BAR_HEIGHT}
+        />
+        <ProportionBar
+          segments={[
+            { value: expenses, color: CHART_COLORS.expense },
+            { value: result, color: CHART_COLORS.profit },
+          ]}
+          height={BAR_HEIGHT}
+        />
+      </View>
       <LegendRow
         dotColor={CHART_COLORS.revenue}
         label={translate('figure.turnover')}
@@ -67,6 +72,7 @@ export function TotalsCard({ summary }: { summary: PeriodSummary }): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  bars: { gap: SPACING.xs },
   marginPill: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.md,

@@ -7,8 +7,7 @@ import { createExportedStatus } from '@/logic/backup/status';
 import { toDateString } from '@/logic/dates';
 import { calculateEntryStatistics } from '@/logic/entries';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '@/logic/limits';
-import { createFailure, type Result } from '@/logic/result';
-import type { PickedFile } from '@/platform/services';
+import { createFailure } from '@/logic/result';
 import { useWriteData } from '@/state/DataProvider';
 import { useServices } from '@/state/ServicesContext';
 import { waitForNextFrame } from '@/state/useExclusiveTask';
@@ -16,13 +15,6 @@ import { useRepository } from '@/state/useRepository';
 
 import { useErrorReporter } from '../common/useErrorReporter';
 import { RestorePreview } from './RestorePreview';
-
-async function readBackupFile(file: PickedFile): Promise<Result<Backup, BackupError>> {
-  if (file.byteCount !== null && file.byteCount > MAX_BACKUP_BYTES) {
-    return createFailure({ cause: 'tooLarge' });
-  }
-  return file.readText().then(parseBackup, () => createFailure({ cause: 'unreadable' }));
-}
 
 /** The returned function picks a file, validates it, asks for confirmation and replaces all data. */
 export function useRestoreBackup(): () => Promise<void> {
@@ -47,16 +39,18 @@ export function useRestoreBackup(): () => Promise<void> {
   }
 
   function confirmRestore({ exportedAt, snapshot }: Backup): Promise<boolean> {
+    const hasUnexportedChanges = repository.getBackupStatus().oldestUnexportedChangeAt !== null;
     return requestConfirmation({
       icon: 'download',
       title: translate('restore.previewTitle'),
       message: translate('restore.previewMessage', { date: formatDate(toDateString(exportedAt)) }),
       confirmLabel: translate('restore.confirm'),
+      isDestructive: hasUnexportedChanges,
       content: (
         <RestorePreview
           fileStatistics={calculateEntryStatistics(snapshot.entries)}
           phoneStatistics={repository.getEntryStatistics()}
-          hasUnexportedChanges={repository.getBackupStatus().oldestUnexportedChangeAt !== null}
+          hasUnexportedChanges={hasUnexportedChanges}
         />
       ),
     });
@@ -71,11 +65,11 @@ export function useRestoreBackup(): () => Promise<void> {
   }
 
   async function restoreBackup(): Promise<void> {
-    const file = await files.pickFile();
-    if (!file) {
+    const text = await files.pickTextFile(MAX_BACKUP_BYTES);
+    if (!text) {
       return;
     }
-    const backup = await readBackupFile(file);
+    const backup = text.ok ? parseBackup(text.value) : createFailure({ cause: text.error });
     if (!backup.ok) {
       showRefusal(backup.error);
     } else if (await confirmRestore(backup.value)) {
