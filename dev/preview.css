@@ -21,3 +21,9 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* As on a phone, a covered screen keeps its layout. FlashList cannot measure rows without one. */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -25,7 +25,7 @@ interface SampleOptions extends SampleSize {
 type RandomSource = () => number;
 
 export const SAMPLE_SIZES = {
-  demo: { dayCount: 90, entryCount: 1_600 },
+  demo: { dayCount: 90, entryCount: 2_200 },
   year: { dayCount: 365, entryCount: 10_000 },
   large: { dayCount: 3_650, entryCount: 100_000 },
 } satisfies Record<string, SampleSize>;

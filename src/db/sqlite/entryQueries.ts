@@ -120,7 +120,7 @@ export function prepareEntryQueries(database: ExpoSQLiteDatabase): EntryQueries 
     },
 
     upsertEntry(entry) {
-      statements[entry.type].upsert.run({ ...entry, searchText: buildSearchText(entry) });
+      statements[entry.type].upsert.run({ searchText: buildSearchText(entry), ...entry });
     },
 
     deleteEntry(type, id) {

@@ -15,6 +15,7 @@ it.each([
   ],
   ['another key order', JSON.stringify(JSON.parse(BACKUP_TEXT, reverseKeys))],
   ['no priceMode', editBackup('saleEntries.0.priceMode', undefined)],
+  ['a blank label', editBackup('saleEntries.0.channel', ' ')],
   ['no language', editBackup('settings.language', undefined)],
   ['no null fields', JSON.stringify(JSON.parse(BACKUP_TEXT, (_key, value) => value ?? undefined))],
   ['schemaVersion among the settings', editBackup('settings.schemaVersion', 1)],
@@ -27,6 +28,10 @@ it.each([
   ['saleEntries', undefined, { cause: 'invalidValue', field: 'saleEntries' }],
   ['expenseEntries.0.amount', 1.5, { cause: 'invalidValue', field: 'amount' }],
   ['expenseEntries.0.amount', '100', { cause: 'invalidValue', field: 'amount' }],
+  ['saleEntries.0.channel', 'a'.repeat(41), { cause: 'invalidValue', field: 'channel' }],
+  ['saleEntries.0.note', 'a'.repeat(201), { cause: 'invalidValue', field: 'note' }],
+  ['saleEntries.0.date', '1899-12-31', { cause: 'invalidDate' }],
+  ['saleEntries.1.total', 1_000_000_001, { cause: 'invalidValue', field: 'total' }],
   ['expenseEntries.0.Note', 'text', { cause: 'unknownField', field: 'Note' }],
   [
     'saleEntries.1.unitPrice',

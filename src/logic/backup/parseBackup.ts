@@ -1,67 +1,17 @@
-import type { z } from 'zod/v3';
-
 import type { ExpenseCategory } from '../categories';
-import { calculateSalePricing, getEnteredPrice, type Entry } from '../entries';
+import { ENTRY_TYPES, type Entry } from '../entries';
 import { MAX_BACKUP_BYTES } from '../limits';
 import { createFailure, createSuccess, type Result } from '../result';
 import { SCHEMA_VERSION } from '../settings';
 import type { Snapshot } from '../snapshot';
 import { getNameKey } from '../text';
-import {
-  backupFileSchema,
-  backupHeaderSchema,
-  categorySchema,
-  expenseEntrySchema,
-  productionEntrySchema,
-  saleEntrySchema,
-  type BackupFile,
-} from './schema';
+import { toBackupError, type BackupError, type RowLocation } from './backupError';
+import { parseEntryRow } from './parseEntryRow';
+import { backupFileSchema, backupHeaderSchema, categorySchema, type BackupFile } from './schema';
 
 export interface Backup {
   exportedAt: number;
   snapshot: Snapshot;
-}
-
-type BackupErrorCause =
-  | 'unreadable'
-  | 'tooLarge'
-  | 'empty'
-  | 'invalidJson'
-  | 'otherApp'
-  | 'newerVersion'
-  | 'invalidValue'
-  | 'unknownField'
-  | 'invalidDate'
-  | 'duplicateId'
-  | 'duplicateCategoryName'
-  | 'noActiveCategory'
-  | 'unknownCategory'
-  | 'totalMismatch';
-
-interface RowLocation {
-  table: 'categories' | 'productionEntries' | 'saleEntries' | 'expenseEntries';
-  /** Starts at 1. */
-  rowNumber: number;
-}
-
-export interface BackupError {
-  cause: BackupErrorCause;
-  field?: string;
-  location?: RowLocation;
-}
-
-const ENTRY_TABLES = [
-  { table: 'productionEntries', schema: productionEntrySchema },
-  { table: 'saleEntries', schema: saleEntrySchema },
-  { table: 'expenseEntries', schema: expenseEntrySchema },
-] as const;
-
-function toBackupError({ issues: [issue] }: z.ZodError): BackupError {
-  if (issue.code === 'unrecognized_keys') {
-    return { cause: 'unknownField', field: issue.keys[0] };
-  }
-  const field = issue.path.join('.');
-  return { cause: field === 'date' ? 'invalidDate' : 'invalidValue', field };
 }
 
 function parseJson(text: string): Result<unknown, BackupError> {
@@ -121,48 +71,24 @@ function parseCategories(file: BackupFile): Result<ExpenseCategory[], BackupErro
     : createSuccess(categories);
 }
 
-function findInconsistency(
-  entry: Entry,
-  categoryIds: ReadonlySet<string>,
-): BackupErrorCause | null {
-  switch (entry.type) {
-    case 'production':
-      return null;
-    case 'sale': {
-      const expected = calculateSalePricing(
-        entry.quantity,
-        entry.priceMode,
-        getEnteredPrice(entry),
-      );
-      return entry.total === expected.total && entry.unitPrice === expected.unitPrice
-        ? null
-        : 'totalMismatch';
-    }
-    case 'expense':
-      return categoryIds.has(entry.categoryId) ? null : 'unknownCategory';
-  }
-}
-
 function parseEntries(
   file: BackupFile,
   categories: readonly ExpenseCategory[],
 ): Result<Entry[], BackupError> {
   const categoryIds = new Set(categories.map((category) => category.id));
   const entriesById = new Map<string, Entry>();
-  for (const { table, schema } of ENTRY_TABLES) {
+  for (const type of ENTRY_TYPES) {
+    const table = `${type}Entries` as const;
     for (const [index, row] of file[table].entries()) {
       const location: RowLocation = { table, rowNumber: index + 1 };
-      const { data: entry, error } = schema.safeParse(row);
-      if (error) {
-        return createFailure({ ...toBackupError(error), location });
+      const entry = parseEntryRow(row, type, categoryIds);
+      if (!entry.ok) {
+        return createFailure({ ...entry.error, location });
       }
-      const cause = entriesById.has(entry.id)
-        ? 'duplicateId'
-        : findInconsistency(entry, categoryIds);
-      if (cause) {
-        return createFailure({ cause, location });
+      if (entriesById.has(entry.value.id)) {
+        return createFailure({ cause: 'duplicateId', location });
       }
-      entriesById.set(entry.id, entry);
+      entriesById.set(entry.value.id, entry.value);
     }
   }
   return createSuccess([...entriesById.values()]);

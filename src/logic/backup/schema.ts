@@ -1,8 +1,7 @@
 import { z } from 'zod/v3';
 
-import { isValidDate } from '../dates';
 import { PRICE_MODES } from '../entries';
-import { parseCategoryName, parseCurrencySymbol, parseLabel, parseNote } from '../input/fields';
+import { parseCategoryName, parseCurrencySymbol } from '../input/fields';
 import type { InputResult } from '../input/inputError';
 import { MAX_AMOUNT, MAX_QUANTITY } from '../limits';
 import {
@@ -37,40 +36,41 @@ const idSchema = z.string().regex(/^[ -~]{1,64}$/);
 const timestampSchema = z.number().int().min(0).max(MAX_TIMESTAMP);
 const quantitySchema = z.number().int().min(1).max(MAX_QUANTITY);
 const amountSchema = z.number().int().min(0).max(MAX_AMOUNT);
-const labelSchema = createTextSchema(parseLabel).nullable().default(null);
+const optionalTextSchema = z.string().nullable().default(null);
 
-// Strict, because ignoring a misspelled optional field would drop its text without notice.
+// Entry schemas use no refine() or transform(), which quadruple the memory of a large restore;
+// parseEntryRow applies the remaining rules. They are strict, because ignoring a misspelled
+// optional field would drop its text without notice.
 const commonEntrySchema = z.strictObject({
   id: idSchema,
-  date: z.string().refine(isValidDate),
-  note: createTextSchema(parseNote).nullable().default(null),
+  date: z.string().date(),
+  note: optionalTextSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
 
-export const productionEntrySchema = commonEntrySchema
-  .extend({ quantity: quantitySchema, variant: labelSchema })
-  .transform((row) => ({ type: 'production' as const, ...row }));
+export const productionEntrySchema = commonEntrySchema.extend({
+  type: z.literal('production').default('production'),
+  quantity: quantitySchema,
+  variant: optionalTextSchema,
+});
 
-export const saleEntrySchema = commonEntrySchema
-  .extend({
-    quantity: quantitySchema,
-    priceMode: z.enum(PRICE_MODES).default('unit'),
-    unitPrice: amountSchema,
-    total: z.number().int().min(0),
-    channel: labelSchema,
-  })
-  .refine((row) => row.priceMode === 'unit' || row.total <= MAX_AMOUNT, { path: ['total'] })
-  .transform((row) => ({ type: 'sale' as const, ...row }));
+export const saleEntrySchema = commonEntrySchema.extend({
+  type: z.literal('sale').default('sale'),
+  quantity: quantitySchema,
+  priceMode: z.enum(PRICE_MODES).default('unit'),
+  unitPrice: amountSchema,
+  total: z.number().int().min(0),
+  channel: optionalTextSchema,
+});
 
-export const expenseEntrySchema = commonEntrySchema
-  .extend({
-    categoryId: idSchema,
-    amount: amountSchema,
-    isProductionCost: z.boolean(),
-    description: labelSchema,
-  })
-  .transform((row) => ({ type: 'expense' as const, ...row }));
+export const expenseEntrySchema = commonEntrySchema.extend({
+  type: z.literal('expense').default('expense'),
+  categoryId: idSchema,
+  amount: amountSchema,
+  isProductionCost: z.boolean(),
+  description: optionalTextSchema,
+});
 
 export const categorySchema = z.object({
   id: idSchema,
