@@ -68,7 +68,7 @@ CREATE TABLE `sale_entries` (
 	CONSTRAINT "total_matches_price" CHECK("sale_entries"."price_mode" = 'total' or "sale_entries"."total" = "sale_entries"."quantity" * "sale_entries"."unit_price")
 );
 --> statement-breakpoint
-CREATE INDEX `sale_entries_by_date` ON `sale_entries` (`date`,`created_at`,`id`,`quantity`,`total`,`search_text`);--> statement-breakpoint
+CREATE INDEX `sale_entries_by_date` ON `sale_entries` (`date`,`created_at`,`id`,`quantity`,`total`,`price_mode`,`unit_price`,`channel`,`search_text`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`schema_version` integer NOT NULL,

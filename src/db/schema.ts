@@ -92,7 +92,7 @@ const commonEntryColumns = {
 };
 
 // Each entry table has one index that starts with the paging key and also holds the columns that
-// are summed or searched, so that daily totals and search filters read no table rows.
+// are summed, grouped or searched, so that totals and search filters read no table rows.
 
 export const productionEntries = sqliteTable(
   'production_entries',
@@ -132,6 +132,9 @@ export const saleEntries = sqliteTable(
       table.id,
       table.quantity,
       table.total,
+      table.priceMode,
+      table.unitPrice,
+      table.channel,
       table.searchText,
     ),
     ...checkCommonColumns(table),

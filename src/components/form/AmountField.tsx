@@ -35,10 +35,8 @@ export function AmountField({
     value === ''
       ? 'body'
       : selectFittingVariant(value, ['figure', 'title'], cardContentWidth - SPACING.sm);
-  const width = Math.max(
-    MIN_INPUT_WIDTH,
-    estimateTextWidth(value || placeholder, variant) + SPACING.sm,
-  );
+  const textWidth = estimateTextWidth(value || placeholder, variant);
+  const width = Math.max(MIN_INPUT_WIDTH, textWidth + SPACING.sm);
   const input = (
     <AmountInput
       label={label}

@@ -51,7 +51,8 @@ export function Stepper({
     variants,
     cardContentWidth - 2 * (MIN_TOUCH_SIZE + padding) - SPACING.sm,
   );
-  const width = Math.max(minInputWidth, estimateTextWidth(value, variant) + SPACING.sm);
+  const textWidth = estimateTextWidth(value, variant);
+  const width = Math.max(minInputWidth, textWidth + SPACING.sm);
   const isInvalid = errorMessage !== undefined;
 
   function changeBy(delta: number): void {

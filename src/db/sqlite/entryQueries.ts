@@ -52,10 +52,11 @@ function prepareEntryStatements(database: ExpoSQLiteDatabase, table: EntryTable)
       .select(entryColumns)
       .from(table)
       .where(
+        // SQLite tests the conditions in this order, and a search rejects most rows.
         and(
+          buildSearchCondition(table),
           gte(table.date, sql.placeholder('start')),
           sql`${sortKey} < ${cursor}`,
-          buildSearchCondition(table),
         ),
       )
       .orderBy(desc(table.date), desc(table.createdAt), desc(table.id))

@@ -13,6 +13,9 @@ import type { Repository } from '../repository';
 import { settings } from '../schema';
 import { createSqliteRepository } from './createSqliteRepository';
 
+/** Holds the indexes of 100,000 entries. With the default 2 MB, every search reads them again. */
+const PAGE_CACHE_KIB = 16_384;
+
 /** Returns null when the database has no settings row. */
 function readSchemaVersion(database: ExpoSQLiteDatabase): number | null {
   const tables = database.all(
@@ -36,6 +39,7 @@ export async function openSqliteRepository(client: SQLiteDatabase): Promise<Repo
     }
     await migrate(database, migrations);
     client.execSync('PRAGMA foreign_keys = ON');
+    client.execSync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
 
     const repository = createSqliteRepository(client);
     // A database that has categories but no settings row is damaged and must not be overwritten.

@@ -29,10 +29,8 @@ export function ResultCard({ summary }: { summary: PeriodSummary }): ReactElemen
 
   // The gauge repeats what the tiles say, so it is left out when the result needs its space.
   const contentWidth = screenContentWidth - 2 * GRADIENT_CARD_PADDING;
-  const widthBesideGauge =
-    contentWidth -
-    SPACING.sm -
-    Math.max(GAUGE_SIZE, estimateTextWidth(gaugeCaption, 'captionStrong'));
+  const captionWidth = estimateTextWidth(gaugeCaption, 'captionStrong');
+  const widthBesideGauge = contentWidth - SPACING.sm - Math.max(GAUGE_SIZE, captionWidth);
   const hasGauge = estimateTextWidth(value, 'heroCompact') <= widthBesideGauge;
 
   return (
