@@ -37,7 +37,7 @@ const config: ExpoConfig = {
     permissions: ['android.permission.VIBRATE'],
     blockedPermissions:
       process.env.APP_VARIANT === 'development' ? [] : BLOCKED_RELEASE_PERMISSIONS,
-    // The predictive gesture bypasses the question before a changed form is discarded.
+    // Sheets and the question before a form is discarded rely on BackHandler.
     predictiveBackGestureEnabled: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -47,7 +47,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-localization', { supportedLocales: ['en', 'id'] }],
+    ['expo-localization', { supportedLocales: { ios: ['en', 'id'] } }],
     [
       'expo-splash-screen',
       {

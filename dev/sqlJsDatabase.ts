@@ -16,7 +16,7 @@ interface PreparedStatement {
  * drizzle's own sql.js driver is not used: it prepares each query again on every call and leaks a
  * statement per read, so it would not show how the phone's driver behaves.
  */
-export class SqlJsDatabase {
+class SqlJsDatabase {
   private readonly statementsBySource = new Map<string, Statement>();
 
   /** Called after each transaction and after each write outside of one. */

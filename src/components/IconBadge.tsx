@@ -6,7 +6,7 @@ import { useTheme } from '@/theme/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
 
-export const ICON_BADGE_SIZE = 36;
+const ICON_BADGE_SIZE = 36;
 
 interface IconBadgeProps {
   icon: IconName;

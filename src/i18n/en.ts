@@ -345,7 +345,7 @@ export const en = {
   'backupError.newerVersion': 'The file is from a newer Doughbook. Update the app first.',
   'backupError.invalidValue': 'A value is missing or out of range.',
   'backupError.unknownField': 'A record has a field that Doughbook does not know.',
-  'backupError.invalidDate': 'A record has an impossible date.',
+  'backupError.invalidDate': 'A date is impossible or not written as YYYY-MM-DD.',
   'backupError.duplicateId': 'Two records have the same id.',
   'backupError.duplicateCategoryName': 'Two categories have the same name.',
   'backupError.noActiveCategory': 'The file has no active expense category.',

@@ -342,7 +342,7 @@ export const id: Messages = {
   'backupError.newerVersion': 'File ini dari Doughbook versi lebih baru. Perbarui aplikasi dulu.',
   'backupError.invalidValue': 'Ada nilai yang hilang atau di luar batas.',
   'backupError.unknownField': 'Ada catatan dengan kolom yang tidak dikenal Doughbook.',
-  'backupError.invalidDate': 'Ada catatan dengan tanggal yang tidak mungkin.',
+  'backupError.invalidDate': 'Ada tanggal yang tidak mungkin atau tidak berformat TTTT-BB-HH.',
   'backupError.duplicateId': 'Dua catatan memiliki id yang sama.',
   'backupError.duplicateCategoryName': 'Dua kategori memiliki nama yang sama.',
   'backupError.noActiveCategory': 'File ini tidak memiliki kategori pengeluaran yang aktif.',

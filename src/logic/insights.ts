@@ -20,7 +20,7 @@ export type Insight = { severity: InsightSeverity } & (
   | { kind: 'turnoverAmounts'; turnover: number; previousTurnover: number; basis: ComparisonBasis }
 );
 
-export interface InsightInput {
+interface InsightInput {
   today: DateString;
   period: Period;
   summary: PeriodSummary;

@@ -44,6 +44,6 @@ export function resolveLanguage(
   if (setting !== 'system') {
     return setting;
   }
-  // Android before version 15 reports Indonesian with the obsolete ISO 639 code "in".
+  // Older Android versions report Indonesian with the obsolete ISO 639 code "in".
   return deviceLanguageCode === 'id' || deviceLanguageCode === 'in' ? 'id' : 'en';
 }

@@ -82,7 +82,7 @@ it.each([
     createSuccess(editBackup('productionEntries.0.quantity', 0)),
   ],
   [
-    'A record has an impossible date.',
+    'A date is impossible or not written as YYYY-MM-DD.',
     createSuccess(editBackup('saleEntries.0.date', '2026-02-30')),
   ],
   [

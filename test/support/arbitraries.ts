@@ -73,7 +73,7 @@ export const entryArbitrary = fc.oneof(
   }),
 );
 
-export const entriesArbitrary = fc.uniqueArray(entryArbitrary, {
+const entriesArbitrary = fc.uniqueArray(entryArbitrary, {
   selector: (entry) => entry.id,
   maxLength: 30,
   size: 'max',

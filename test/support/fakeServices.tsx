@@ -4,10 +4,10 @@ import { openSqliteRepository } from '@/db/sqlite/openSqliteRepository';
 
 import { openSqlJsDatabase } from '../../dev/sqlJsDatabase';
 
-export const SHEET_CLOSED = { kind: 'sheetClosed' };
+const SHEET_CLOSED = { kind: 'sheetClosed' };
 
 /** Keeps a database file in `storage.bytes`, and writes it back when the connection closes. */
-export function createFakeDatabaseService(storage) {
+function createFakeDatabaseService(storage) {
   return {
     async openRepository() {
       const database = await openSqlJsDatabase(storage.bytes);

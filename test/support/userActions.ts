@@ -38,7 +38,7 @@ export function listHistoryRows() {
   return screen.queryAllByHintText(/^(Edit|Ubah) /).map(getLabel);
 }
 
-export async function tapElement(element) {
+async function tapElement(element) {
   fireEvent.press(element);
   await advanceTime();
 }

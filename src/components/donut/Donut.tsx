@@ -38,7 +38,7 @@ export function Donut({ size, glaze, glazedFraction }: DonutProps): ReactElement
     withTiming(glazedFraction, { duration: DURATION_MS.value }),
   );
   // The unglazed part is a dough-coloured dash drawn over the glaze. The offset moves the gap of
-  // the dash pattern onto the glazed part, and stays positive because iOS mishandles negative ones.
+  // the dash pattern onto the glazed part. It is never 0, which react-native-svg treats as unset.
   const coverProps = useAnimatedProps(() => ({
     strokeDashoffset: (2 - animatedFraction.get()) * CIRCUMFERENCE,
   }));

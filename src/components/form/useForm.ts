@@ -10,7 +10,7 @@ export interface FieldProps<Value> {
   errorMessage?: string;
 }
 
-export interface Form<Values> {
+interface Form<Values> {
   values: Values;
   isDirty: boolean;
   setValues: (changes: Partial<Values>) => void;

@@ -15,18 +15,14 @@ import { IconButton } from '../IconButton';
 interface PeriodBarProps {
   /** The date at which the date picker opens. */
   selectedDate: DateString;
-  period: Period;
-  previousPeriod: Period;
-  /** Null disables the next arrow. */
-  nextPeriod: Period | null;
+  /** A null `nextPeriod` disables the next arrow. */
+  periods: { period: Period; previousPeriod: Period; nextPeriod: Period | null };
   onSelectDate: (date: DateString) => void;
 }
 
 export function PeriodBar({
   selectedDate,
-  period,
-  previousPeriod,
-  nextPeriod,
+  periods: { period, previousPeriod, nextPeriod },
   onSelectDate,
 }: PeriodBarProps): ReactElement {
   const { translate, formatPeriod } = useLocalizer();

@@ -13,13 +13,13 @@ import { parseLabel, parseNote, validateEntryDate } from './fields';
 import type { InputError, InputResult } from './inputError';
 import { parseAmount, parseQuantity } from './numbers';
 
-export interface FormContext {
+interface FormContext {
   today: DateString;
   moneyFormat: MoneyFormat;
 }
 
-export type FieldErrors<Values> = Partial<Record<keyof Values, InputError>>;
-export type FormResult<Values, Draft> = Result<Draft, FieldErrors<Values>>;
+type FieldErrors<Values> = Partial<Record<keyof Values, InputError>>;
+type FormResult<Values, Draft> = Result<Draft, FieldErrors<Values>>;
 
 export interface ProductionFormValues {
   date: DateString;

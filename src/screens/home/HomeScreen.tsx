@@ -36,22 +36,14 @@ function RecentCostLink(): ReactElement {
 export function HomeScreen(): ReactElement {
   const today = useToday();
   const [date, selectDate] = useSelectedDate();
-  const { period, previousPeriod, nextPeriod, days, summary, insights } = usePeriodReport(
-    'day',
-    date,
-  );
+  const report = usePeriodReport('day', date);
+  const { days, summary, insights } = report;
   const categories = useCategories();
   const hasAnyEntry = useHasAnyEntry();
 
   return (
     <Screen>
-      <PeriodBar
-        selectedDate={date}
-        period={period}
-        previousPeriod={previousPeriod}
-        nextPeriod={nextPeriod}
-        onSelectDate={selectDate}
-      />
+      <PeriodBar selectedDate={date} periods={report} onSelectDate={selectDate} />
       <ScreenScrollView>
         {days.length > 0 ? (
           <DayFigures summary={summary} />

@@ -51,7 +51,7 @@ export function ReportsScreen(): ReactElement {
   const [unit, setUnit] = useState<PeriodUnit>('week');
   const [date, selectDate] = useSelectedDate();
   const report = usePeriodReport(unit, date);
-  const { period, previousPeriod, nextPeriod, days, summary } = report;
+  const { period, days, summary } = report;
 
   // The current period in one unit leads to the current period in another.
   function changeUnit(nextUnit: PeriodUnit): void {
@@ -77,13 +77,7 @@ export function ReportsScreen(): ReactElement {
           onChange={changeUnit}
         />
       </View>
-      <PeriodBar
-        selectedDate={date}
-        period={period}
-        previousPeriod={previousPeriod}
-        nextPeriod={nextPeriod}
-        onSelectDate={selectDate}
-      />
+      <PeriodBar selectedDate={date} periods={report} onSelectDate={selectDate} />
       <ScreenScrollView>
         {days.length > 0 ? (
           <ReportContent report={report} />
