@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
-import { buildProductionEntry, buildSnapshot } from '../test/support/builders';
+import { buildProductionEntry, buildSaleEntry, buildSnapshot } from '../test/support/builders';
 import { FULL_DAY } from '../test/support/exampleDay';
 import { AppPage } from './support/AppPage';
 
@@ -90,6 +90,31 @@ test('typing replaces the prefilled unit price', async ({ page }) => {
 
   await expect(priceField).toHaveValue('4000');
 });
+
+for (const textScale of ['md', 'lg']) {
+  test(`at text size ${textScale}, taps on one spot of a tile keep selling past a revenue of a million`, async ({
+    page,
+  }) => {
+    const app = new AppPage(page);
+    const sales = [1, 1, 6, 6, 12, 12].map((quantity) =>
+      buildSaleEntry({ quantity, unitPrice: 25_000 }),
+    );
+    await page.setViewportSize({ width: 360, height: 800 });
+    await app.openAppWithData(
+      buildSnapshot({ settings: { textScale }, entries: [buildProductionEntry(), ...sales] }),
+    );
+    const tile = app.getControl('button', 'home.sellAgain').last();
+    await tile.scrollIntoViewIfNeeded();
+    const bounds = await tile.boundingBox();
+
+    for (const expectedSold of ['50', '62']) {
+      await page.touchscreen.tap(bounds.x + bounds.width - 30, bounds.y + bounds.height - 10);
+      await expect(app.getFigure('figure.sold', expectedSold)).toBeVisible();
+    }
+
+    expect(await tile.boundingBox()).toEqual(bounds);
+  });
+}
 
 test('tapping a chart column shows its values in the legend', async ({ page }) => {
   const app = new AppPage(page);

@@ -21,8 +21,7 @@ export const REPORT_SCENARIOS = {
     await inspectState('reports-zeros');
     await app.tapButton('cost.title');
     await inspectState('cost-no-expenses');
-    await app.tapButton('action.back');
-    await app.tapButton('period.next.week');
+    await app.restartApp('/reports');
     await app.selectOption('period.day');
     await app.tapButton('period.previous.day');
     await inspectState('reports-loss');

@@ -15,6 +15,8 @@ interface ChipProps {
   icon?: IconName;
   role?: 'radio' | 'button';
   isSelected: boolean;
+  /** Shares the width of its row with the other chips, with less padding if necessary. */
+  isStretched?: boolean;
   onPress: () => void;
 }
 
@@ -24,6 +26,7 @@ export function Chip({
   icon,
   role = 'radio',
   isSelected,
+  isStretched = false,
   onPress,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
@@ -35,10 +38,16 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel ?? label}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isStretched && styles.stretchedTarget]}
       {...selectionState}
     >
-      <View style={[styles.chip, { backgroundColor: isSelected ? colors.accent : colors.fill }]}>
+      <View
+        style={[
+          styles.chip,
+          isStretched && styles.stretchedChip,
+          { backgroundColor: isSelected ? colors.accent : colors.fill },
+        ]}
+      >
         {icon && <Icon name={icon} color={textColor} size={16} />}
         {label !== undefined && (
           <AppText variant="label" color={textColor}>
@@ -57,13 +66,15 @@ export function ChipGroup({ style, ...viewProps }: ViewProps): ReactElement {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   target: { maxWidth: '100%', paddingVertical: SPACING.xs },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedChip: { paddingHorizontal: 6 },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 13,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sheet,
   },

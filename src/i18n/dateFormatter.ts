@@ -49,7 +49,7 @@ export function createDateFormatter(
   }
 
   function formatDate(date: DateString): string {
-    return `${formatDatePattern(date, 'ddd')} ${formatDayAndMonth(date, today)}`;
+    return `${formatDatePattern(date, 'ddd')}\u00a0${formatDayAndMonth(date, today)}`;
   }
 
   function formatRelativeDate(date: DateString): string {

@@ -7,10 +7,12 @@ export interface DayStock {
   date: DateString;
   produced: number;
   sold: number;
+  /** What the sale being edited already counts on this date. It is not part of `sold`. */
+  editedQuantity: number;
   previousDayRemaining: number;
 }
 
-/** `days` covers `date` and the day before. The quantity of `editedSale` is not counted as sold. */
+/** `days` covers `date` and the day before. */
 export function calculateDayStock(
   days: readonly DailyTotals[],
   date: DateString,
@@ -22,10 +24,12 @@ export function calculateDayStock(
     date,
     produced: day.produced,
     sold: day.sold - editedQuantity,
+    editedQuantity,
     previousDayRemaining: calculateRemaining(previousDay),
   };
 }
 
+/** An edit that adds no donuts to the date is never an oversell. */
 export function isOversell(stock: DayStock, quantity: number): boolean {
-  return stock.sold + quantity > stock.produced;
+  return quantity > stock.editedQuantity && stock.sold + quantity > stock.produced;
 }

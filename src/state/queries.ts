@@ -87,11 +87,14 @@ export function readFrequentSales(repository: Repository, today: DateString): Sa
   );
 }
 
+/** The most recently created entry comes first, even if another one is dated tomorrow. */
 export function readRecentEntries<Type extends EntryType>(
   repository: Repository,
   type: Type,
 ): EntryOfType<Type>[] {
-  return repository.listEntries({ types: [type], limit: RECENT_ENTRY_COUNT });
+  return repository
+    .listEntries({ types: [type], limit: RECENT_ENTRY_COUNT })
+    .sort((first, second) => second.createdAt - first.createdAt);
 }
 
 export function readWeekdayAverage(

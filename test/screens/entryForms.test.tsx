@@ -220,6 +220,15 @@ describe('Undo', () => {
     expect(readEntries()).toEqual(PRODUCTION);
   });
 
+  it('is not offered on the next form', async () => {
+    await renderApp();
+    await recordProduction('60');
+
+    await tapButton('Add sale');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   it('disappears with the toast after 4 seconds', async () => {
     await renderApp();
     await recordProduction('60');

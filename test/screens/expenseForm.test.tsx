@@ -9,6 +9,7 @@ import {
   getButton,
   getField,
   getFigure,
+  getOption,
   selectOption,
   tapButton,
   toggleSwitch,
@@ -58,6 +59,18 @@ it('keeps the archived category and the own flag of an edited expense', async ()
   expect(readEntries()).toMatchObject([
     { amount: 7_000, categoryId: 'rent', isProductionCost: true },
   ]);
+});
+
+it('does not repeat an expense into its archived category', async () => {
+  const expense = buildExpenseEntry({ categoryId: 'rent' });
+
+  await renderApp({
+    url: `/expense?copyOf=${expense.id}`,
+    categories: CATEGORIES_WITH_ARCHIVED,
+    entries: [expense],
+  });
+
+  expect(getOption('Raw materials')).toBeChecked();
 });
 
 describe('a receipt', () => {

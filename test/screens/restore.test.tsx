@@ -31,6 +31,14 @@ it("previews the file's counts and dates beside the phone's", async () => {
   ]);
 });
 
+it('warns when the file is older than the last export', async () => {
+  await tapButton('Export backup');
+
+  await pickFile(createSuccess(BACKUP_TEXT));
+
+  expect(screen.getByText(/not in this file will be lost/)).toBeOnTheScreen();
+});
+
 it('replaces everything after confirmation', async () => {
   await pickFile(createSuccess(BACKUP_TEXT));
 

@@ -66,6 +66,17 @@ describe('a new sale', () => {
   });
 });
 
+it('prefills the last entered price, not that of an earlier order for tomorrow', async () => {
+  const entries = [
+    buildSaleEntry({ date: '2027-01-10', unitPrice: 2_000 }),
+    buildSaleEntry({ unitPrice: 3_000 }),
+  ];
+
+  await renderApp({ url: '/sale', entries });
+
+  expect(getField('Unit price')).toHaveDisplayValue('Rp 3,000');
+});
+
 describe('a total price', () => {
   it('adds exactly to the revenue', async () => {
     await renderApp({ entries: PRODUCTION });
@@ -74,6 +85,16 @@ describe('a total price', () => {
     await recordTotalPricedSale('12', '32,000');
 
     expect(getFigure('Revenue')).toBe('Rp 49,500');
+  });
+
+  it('is unchanged by switching to the unit price and back', async () => {
+    await renderApp({ url: '/history', entries: [buildBoxSaleEntry()] });
+    await tapButton('12 for Rp 32,000');
+
+    await selectOption('Per donut');
+    await selectOption('Total price');
+
+    expect(getFigure('Total')).toBe('Rp 32,000');
   });
 
   it('is kept when the quantity is edited', async () => {
@@ -119,6 +140,16 @@ describe('the oversell check', () => {
     expect(
       screen.getByText('This makes 100 sold on Fri 8 Jan, and you recorded 0 produced.'),
     ).toBeOnTheScreen();
+  });
+
+  it('does not ask again when only the note of an oversold sale changes', async () => {
+    const sale = buildSaleEntry();
+    const { readEntries } = await renderApp({ url: `/sale?id=${sale.id}`, entries: [sale] });
+
+    fillField('Note', 'Paid');
+    await tapButton('Save');
+
+    expect(readEntries()).toMatchObject([{ note: 'Paid' }]);
   });
 
   it('mentions what was left the day before', async () => {

@@ -39,7 +39,7 @@ export function LegendRow({
           </AppText>
         )}
       </View>
-      <AppText variant="bodyStrong" color={valueColor} isTabular>
+      <AppText variant="bodyStrong" color={valueColor} isTabular style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -49,5 +49,6 @@ export function LegendRow({
 const styles = StyleSheet.create({
   row: { paddingTop: 2 },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  value: { marginLeft: 'auto' },
   share: { flexShrink: 0 },
 });

@@ -21,7 +21,7 @@ import { TOAST_TYPE, type ToastContent } from './toast';
 const BOTTOM_ROW_PADDING = 44;
 const BOTTOM_ROW_TEXT_HEIGHT = 22;
 
-function ToastCard({ outcome, message, onUndo }: ToastContent): ReactElement {
+function ToastCard({ outcome, message, onUndo, position }: ToastContent): ReactElement {
   const { colors } = useTheme();
   const { translate } = useLocalizer();
   const { screenContentWidth } = useLayoutWidths();
@@ -32,14 +32,12 @@ function ToastCard({ outcome, message, onUndo }: ToastContent): ReactElement {
   const bottomRowCount = usePathname() === '/' ? 2 : 1;
   const bottomRowHeight = BOTTOM_ROW_PADDING + BOTTOM_ROW_TEXT_HEIGHT * fontScale;
   const marginBottom = insets.bottom + bottomRowCount * bottomRowHeight + SPACING.xs;
+  const margin = position === 'top' ? { marginTop: insets.top } : { marginBottom };
 
   return (
     <View
       role="alert"
-      style={[
-        styles.card,
-        { width: screenContentWidth, marginBottom, backgroundColor: colors.toast },
-      ]}
+      style={[styles.card, margin, { width: screenContentWidth, backgroundColor: colors.toast }]}
     >
       {outcome === 'success' ? (
         <Icon name="checkmark-circle" color="toastSuccess" />
@@ -76,6 +74,7 @@ export function ToastHost(): ReactElement {
       type={TOAST_TYPE}
       position="bottom"
       bottomOffset={0}
+      topOffset={0}
       avoidKeyboard={false}
       swipeable={false}
       visibilityTime={DURATION_MS.toastVisible}

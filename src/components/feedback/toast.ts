@@ -1,12 +1,17 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastPosition } from 'react-native-toast-message';
 
 import { playHaptic } from './haptics';
 
-export interface ToastContent {
+export interface ToastOptions {
+  onUndo?: () => void;
+  /** Defaults to the bottom. */
+  position?: ToastPosition;
+}
+
+export interface ToastContent extends ToastOptions {
   outcome: 'success' | 'error';
   message: string;
-  onUndo?: () => void;
 }
 
 export const TOAST_TYPE = 'app';
@@ -14,13 +19,17 @@ export const TOAST_TYPE = 'app';
 function showToast(content: ToastContent): void {
   playHaptic(content.outcome);
   AccessibilityInfo.announceForAccessibility(content.message);
-  Toast.show({ type: TOAST_TYPE, props: content });
+  Toast.show({ type: TOAST_TYPE, position: content.position, props: content });
 }
 
-export function showSuccessToast(message: string, onUndo?: () => void): void {
-  showToast({ outcome: 'success', message, onUndo });
+export function showSuccessToast(message: string, options?: ToastOptions): void {
+  showToast({ outcome: 'success', message, ...options });
 }
 
 export function showErrorToast(message: string): void {
   showToast({ outcome: 'error', message });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { Button, type ButtonProps } from '../Button';
+import { hideToast } from '../feedback/toast';
 import { KeyboardScrollView, Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Notice } from '../Notice';
@@ -31,6 +32,10 @@ export function FormScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+
+  // A toast from an earlier save would read as if this form had been saved.
+  useEffect(() => hideToast(), []);
+
   return (
     <Screen>
       <ScreenHeader title={title} hasBackButton />

@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/theme/colors';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
+import { getTextStyle } from '@/theme/typography';
 import { useTextMetrics } from '@/theme/useTextMetrics';
 
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { useLayoutWidths } from '../layout/AppFrame';
-import { TileGrid } from '../layout/TileGrid';
+import { calculateTileWidth, TileGrid } from '../layout/TileGrid';
 
 const ICON_SIZE = 18;
 const ICON_GAP = 6;
+const HORIZONTAL_PADDING = 2 * SPACING.md;
 
 interface FigureTile {
   label: string;
@@ -21,21 +23,35 @@ interface FigureTile {
   icon?: IconName;
 }
 
-export function FigureTiles({ tiles }: { tiles: readonly FigureTile[] }): ReactElement {
-  const { tints } = useTheme();
-  const { cardContentWidth } = useLayoutWidths();
-  const { estimateTextWidth, selectFittingVariant } = useTextMetrics();
+interface FigureTilesProps {
+  tiles: readonly FigureTile[];
+  /** The width of a tile with a typical value, at font scale 1. */
+  baseTileWidth: number;
+}
+
+/** A growing value takes a smaller text style before it costs a column, which keeps the layout still. */
+export function FigureTiles({ tiles, baseTileWidth }: FigureTilesProps): ReactElement {
+  const { tints, textScaleFactor } = useTheme();
+  const { lineHeight } = getTextStyle('figure', textScaleFactor);
+  const { screenContentWidth } = useLayoutWidths();
+  const { fontScale, estimateTextWidth } = useTextMetrics();
 
   // A label may wrap between words; a value must stay on one line.
   const contentWidths = tiles.flatMap(({ label, value, icon }) => [
-    estimateTextWidth(value, 'figure'),
+    estimateTextWidth(value, 'title'),
     ...label
       .split(' ')
       .map((word) => estimateTextWidth(word, 'label') + (icon ? ICON_SIZE + ICON_GAP : 0)),
   ]);
+  const maxContentWidth = Math.max(...contentWidths);
+  const minTileWidth = Math.max(baseTileWidth * fontScale, maxContentWidth + HORIZONTAL_PADDING);
+  const tileWidth = calculateTileWidth(screenContentWidth, minTileWidth, tiles.length);
+  const doFiguresFit = tiles.every(
+    ({ value }) => estimateTextWidth(value, 'figure') + HORIZONTAL_PADDING <= tileWidth,
+  );
 
   return (
-    <TileGrid minTileWidth={Math.max(...contentWidths) + 2 * SPACING.md + 2}>
+    <TileGrid minTileWidth={minTileWidth}>
       {tiles.map(({ label, value, tone, icon }) => (
         <View
           key={label}
@@ -49,7 +65,7 @@ export function FigureTiles({ tiles }: { tiles: readonly FigureTile[] }): ReactE
               {label}
             </AppText>
           </View>
-          <AppText variant={selectFittingVariant(value, ['figure', 'title'], cardContentWidth)}>
+          <AppText variant={doFiguresFit ? 'figure' : 'title'} style={{ lineHeight }}>
             {value}
           </AppText>
         </View>

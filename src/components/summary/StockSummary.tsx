@@ -13,7 +13,7 @@ export function StockTiles({ summary }: { summary: PeriodSummary }): ReactElemen
     value: formatInteger(summary[name]),
     tone: name,
   }));
-  return <FigureTiles tiles={tiles} />;
+  return <FigureTiles tiles={tiles} baseTileWidth={84} />;
 }
 
 export function OversellNotice({ summary }: { summary: PeriodSummary }): ReactElement | null {

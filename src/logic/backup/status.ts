@@ -28,3 +28,8 @@ export function isBackupOverdue(
     countDaysBetween(toDateString(oldestUnexportedChangeAt), today) > REMINDER_DAY_COUNT
   );
 }
+
+/** Returns whether the phone may hold changes that a backup exported at `exportedAt` lacks. */
+export function mayHaveChangedSince(status: BackupStatus, exportedAt: number): boolean {
+  return status.oldestUnexportedChangeAt !== null || (status.lastExportedAt ?? 0) > exportedAt;
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import { showErrorToast } from '@/components/feedback/toast';
+import { showErrorToast, type ToastOptions } from '@/components/feedback/toast';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import type { Entry, EntryDraft } from '@/logic/entries';
 
@@ -8,7 +8,7 @@ import { useWriteWithToast } from './useWriteWithToast';
 
 /** Each action shows its toast on success and returns whether it succeeded. */
 interface EntryActions {
-  addEntry: (draft: EntryDraft) => boolean;
+  addEntry: (draft: EntryDraft, toastPosition?: ToastOptions['position']) => boolean;
   updateEntry: (entry: Entry, draft: EntryDraft) => boolean;
   deleteEntry: (entry: Entry) => boolean;
 }
@@ -30,13 +30,13 @@ export function useEntryActions(): EntryActions {
     }
   }
 
-  function addEntry(draft: EntryDraft): boolean {
+  function addEntry(draft: EntryDraft, toastPosition?: ToastOptions['position']): boolean {
     const now = Date.now();
     const entry: Entry = { ...draft, id: randomUUID(), createdAt: now, updatedAt: now };
     return writeWithToast(
       (repository) => repository.addEntry(entry),
       translate(`${draft.type}.saved`),
-      () => undoAddEntry(entry),
+      { onUndo: () => undoAddEntry(entry), position: toastPosition },
     );
   }
 

@@ -1,4 +1,4 @@
-import { showSuccessToast } from '@/components/feedback/toast';
+import { showSuccessToast, type ToastOptions } from '@/components/feedback/toast';
 import { useWriteData } from '@/state/DataProvider';
 import type { WriteOperation } from '@/state/dataStore';
 
@@ -6,15 +6,15 @@ import type { WriteOperation } from '@/state/dataStore';
 type WriteWithToast = (
   operation: WriteOperation,
   successMessage: string,
-  onUndo?: () => void,
+  toastOptions?: ToastOptions,
 ) => boolean;
 
 export function useWriteWithToast(): WriteWithToast {
   const writeData = useWriteData();
-  return (operation, successMessage, onUndo) => {
+  return (operation, successMessage, toastOptions) => {
     const isWritten = writeData(operation);
     if (isWritten) {
-      showSuccessToast(successMessage, onUndo);
+      showSuccessToast(successMessage, toastOptions);
     }
     return isWritten;
   };

@@ -6,6 +6,7 @@ import { ProportionBar } from '@/components/charts/ProportionBar';
 import { Donut } from '@/components/donut/Donut';
 import { LabelledFigure } from '@/components/LabelledFigure';
 import { useScreenNavigation } from '@/components/navigation/useScreenNavigation';
+import { Notice } from '@/components/Notice';
 import { TextButton } from '@/components/TextButton';
 import { NO_VALUE } from '@/i18n/figureFormatter';
 import { useLocalizer } from '@/i18n/LocalizerContext';
@@ -97,7 +98,12 @@ export function CostResult({
     return (
       <>
         <LabelledFigure label={translate('cost.title')} value={formatAmount(costPerDonut)} />
-        {avgPrice !== null && <DonutProfit avgPrice={avgPrice} costPerDonut={costPerDonut} />}
+        {costPerDonut === 0 && mode === 'records' && (
+          <Notice kind="info" message={translate('cost.noCostHint')} />
+        )}
+        {costPerDonut > 0 && avgPrice !== null && (
+          <DonutProfit avgPrice={avgPrice} costPerDonut={costPerDonut} />
+        )}
       </>
     );
   }

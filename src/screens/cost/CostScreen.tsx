@@ -17,7 +17,7 @@ import { useSummary } from '@/state/queryHooks';
 import { useToday } from '@/state/useToday';
 
 import { COST_MODES, CostResult, type CostMode } from './CostResult';
-import { RecordedCostCard, RecordedCostNotice } from './RecordedCost';
+import { RecordedCostCard, ShortRangeNotice } from './RecordedCost';
 import { TargetMarginCard } from './TargetMarginCard';
 
 /** Keeps the suggested price visible above the keyboard while the margin is typed. */
@@ -82,7 +82,7 @@ export function CostScreen(): ReactElement {
           </CardList>
         )}
         <TargetMarginCard costPerDonut={costPerDonut} />
-        {mode === 'records' && <RecordedCostNotice dateRange={dateRange} summary={summary} />}
+        {mode === 'records' && <ShortRangeNotice dateRange={dateRange} summary={summary} />}
       </KeyboardScrollView>
     </Screen>
   );

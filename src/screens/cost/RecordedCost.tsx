@@ -74,19 +74,16 @@ export function RecordedCostCard({
   );
 }
 
-export function RecordedCostNotice({ dateRange, summary }: RecordedCostProps): ReactElement | null {
+export function ShortRangeNotice({ dateRange, summary }: RecordedCostProps): ReactElement | null {
   const { translate } = useLocalizer();
   const today = useToday();
-  if (summary.produced === 0) {
+  if (!summary.costPerDonut || !isShortCostRange(dateRange, today)) {
     return null;
   }
-  if (summary.productionCost === 0) {
-    return <Notice kind="info" message={translate('cost.noCostHint')} />;
-  }
-  return isShortCostRange(dateRange, today) ? (
+  return (
     <Notice
       kind="warning"
       message={translate('cost.shortRange', { dayCount: DEFAULT_COST_DAY_COUNT })}
     />
-  ) : null;
+  );
 }

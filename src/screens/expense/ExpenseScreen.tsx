@@ -6,6 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { ToggleField } from '@/components/form/ToggleField';
 import { useForm } from '@/components/form/useForm';
 import { useLocalizer } from '@/i18n/LocalizerContext';
+import type { ExpenseCategory } from '@/logic/categories';
 import type { ExpenseEntry } from '@/logic/entries';
 import { parseExpenseForm, type ExpenseFormValues } from '@/logic/input/entryForms';
 import { useCategories } from '@/state/queryHooks';
@@ -17,6 +18,12 @@ import { NotFoundScreen } from '../notFound/NotFoundScreen';
 import { AmountCard } from './AmountCard';
 import { CategoryField } from './CategoryField';
 import { ReceiptCard } from './ReceiptCard';
+
+function getCategoryValues(
+  category: ExpenseCategory,
+): Pick<ExpenseFormValues, 'categoryId' | 'isProductionCost'> {
+  return { categoryId: category.id, isProductionCost: category.isProductionCost };
+}
 
 function ExpenseForm({
   editedEntry,
@@ -30,13 +37,16 @@ function ExpenseForm({
 
   // An archived category is offered only on the form of an expense that already has it.
   const categories = useCategories().filter(
-    ({ id, archived }) => !archived || id === template?.categoryId,
+    ({ id, archived }) => !archived || id === editedEntry?.categoryId,
   );
+  const isTemplateCategoryOffered = categories.some(({ id }) => id === template?.categoryId);
+  const { categoryId, isProductionCost } =
+    template && isTemplateCategoryOffered ? template : getCategoryValues(categories[0]);
   const { values, isDirty, setValues, getFieldProps } = useForm<ExpenseFormValues>({
     date: initialDate,
     amount: template ? formatAmount(template.amount) : '',
-    categoryId: template?.categoryId ?? categories[0].id,
-    isProductionCost: template?.isProductionCost ?? categories[0].isProductionCost,
+    categoryId,
+    isProductionCost,
     description: template?.description ?? '',
     note: template?.note ?? '',
   });
@@ -73,7 +83,7 @@ function ExpenseForm({
         <CategoryField
           categories={categories}
           selectedId={values.categoryId}
-          onSelect={({ id, isProductionCost }) => setValues({ categoryId: id, isProductionCost })}
+          onSelect={(category) => setValues(getCategoryValues(category))}
         />
         <ToggleField
           label={translate('expense.isProductionCost')}

@@ -28,10 +28,13 @@ export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps): R
             key={type ?? 'all'}
             label={translate(type ? `entryType.${type}` : 'history.allTypes')}
             isSelected={type === filter.type}
+            isStretched
             onPress={() => onChange({ ...filter, type })}
           />
         ))}
-        {filter.dateRange && (
+      </ChipGroup>
+      {filter.dateRange && (
+        <View style={styles.dateFilter}>
           <Chip
             role="button"
             icon="close"
@@ -42,12 +45,13 @@ export function HistoryFilterBar({ filter, onChange }: HistoryFilterBarProps): R
             isSelected
             onPress={() => onChange({ ...filter, dateRange: null })}
           />
-        )}
-      </ChipGroup>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  dateFilter: { alignItems: 'flex-start', marginTop: -SPACING.sm },
   bar: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -15,6 +15,7 @@ export function DayFigures({ summary }: { summary: PeriodSummary }): ReactElemen
     <View style={styles.figures}>
       <ResultCard summary={summary} />
       <FigureTiles
+        baseTileWidth={138}
         tiles={[
           {
             label: translate('figure.revenue'),

@@ -7,11 +7,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { useScreenNavigation } from '@/components/navigation/useScreenNavigation';
 import { TextButton } from '@/components/TextButton';
 import { useLocalizer } from '@/i18n/LocalizerContext';
+import type { DateString } from '@/logic/dates';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';
 
 interface EmptyDayProps {
-  isToday: boolean;
+  date: DateString;
+  today: DateString;
   isFirstLaunch: boolean;
   onShowToday: () => void;
 }
@@ -35,9 +37,9 @@ function CurrencyLink(): ReactElement {
   );
 }
 
-export function EmptyDay({ isToday, isFirstLaunch, onShowToday }: EmptyDayProps): ReactElement {
+export function EmptyDay({ date, today, isFirstLaunch, onShowToday }: EmptyDayProps): ReactElement {
   const { translate } = useLocalizer();
-  if (isToday) {
+  if (date === today) {
     return (
       <EmptyState title={translate('home.emptyToday')} message={translate('home.emptyTodayHint')}>
         {isFirstLaunch && <CurrencyLink />}
@@ -45,7 +47,10 @@ export function EmptyDay({ isToday, isFirstLaunch, onShowToday }: EmptyDayProps)
     );
   }
   return (
-    <EmptyState title={translate('home.emptyDay')} message={translate('home.emptyDayHint')}>
+    <EmptyState
+      title={translate('home.emptyDay')}
+      message={translate(date > today ? 'home.futureDayHint' : 'home.emptyDayHint')}
+    >
       <TextButton
         icon="today-outline"
         label={translate('home.backToToday')}

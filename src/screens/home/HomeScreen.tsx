@@ -49,7 +49,8 @@ export function HomeScreen(): ReactElement {
           <DayFigures summary={summary} />
         ) : (
           <EmptyDay
-            isToday={date === today}
+            date={date}
+            today={today}
             isFirstLaunch={!hasAnyEntry}
             onShowToday={() => selectDate(today)}
           />

@@ -39,7 +39,9 @@ export function QuickAddBar({ date }: { date: DateString }): ReactElement {
   const isStacked = estimateTextWidth(allLabels, 'captionStrong') > widthBesideIcons;
   const variant = selectFittingVariant(
     allLabels,
-    ['bodyStrong', 'labelStrong', 'captionStrong', 'axis'],
+    isStacked
+      ? ['labelStrong', 'captionStrong', 'axis']
+      : ['bodyStrong', 'labelStrong', 'captionStrong'],
     isStacked ? contentWidth : widthBesideIcons,
   );
 

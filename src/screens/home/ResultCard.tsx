@@ -14,9 +14,13 @@ import { useTextMetrics } from '@/theme/useTextMetrics';
 
 const GAUGE_SIZE = 86;
 
+// Heights at font scale 1.
+const GAUGE_CAPTION_HEIGHT = 18;
+const MAX_TEXT_HEIGHT = 85;
+
 export function ResultCard({ summary }: { summary: PeriodSummary }): ReactElement {
   const { translate, formatAmount, formatMargin, formatPercent, getResultLabel } = useLocalizer();
-  const { estimateTextWidth } = useTextMetrics();
+  const { estimateTextWidth, fontScale } = useTextMetrics();
   const { screenContentWidth } = useLayoutWidths();
 
   const label = getResultLabel(summary.result);
@@ -32,9 +36,17 @@ export function ResultCard({ summary }: { summary: PeriodSummary }): ReactElemen
   const captionWidth = estimateTextWidth(gaugeCaption, 'captionStrong');
   const widthBesideGauge = contentWidth - SPACING.sm - Math.max(GAUGE_SIZE, captionWidth);
   const hasGauge = estimateTextWidth(value, 'heroCompact') <= widthBesideGauge;
+  // Independent of the result, so that a sale does not move the tiles below the card.
+  const contentHeight = Math.max(
+    MAX_TEXT_HEIGHT * fontScale,
+    GAUGE_SIZE + GAUGE_CAPTION_HEIGHT * fontScale,
+  );
 
   return (
-    <GradientCard gradient={summary.result < 0 ? 'loss' : 'sale'}>
+    <GradientCard
+      gradient={summary.result < 0 ? 'loss' : 'sale'}
+      style={{ minHeight: 2 * GRADIENT_CARD_PADDING + contentHeight }}
+    >
       <View style={layoutStyles.fill}>
         <View accessible aria-label={`${label}: ${value}`}>
           <AppText variant="label" color="onGradient">

@@ -34,7 +34,8 @@ export function SellAgainSection({ today }: { today: DateString }): ReactElement
     if (!(await confirmOversell(stock, sale.quantity))) {
       return;
     }
-    if (!addEntry({ type: 'sale', date: today, note: null, ...sale })) {
+    // At the bottom, the toast's Undo could appear under the finger and take the next tap.
+    if (!addEntry({ type: 'sale', date: today, note: null, ...sale }, 'top')) {
       showErrorToast(translate('form.saveFailed'));
     }
   }
@@ -52,7 +53,7 @@ export function SellAgainSection({ today }: { today: DateString }): ReactElement
 
   return (
     <Section title={title}>
-      <TileGrid minTileWidth={Math.max(...textWidths) + 2 * SPACING.sm}>
+      <TileGrid minTileWidth={Math.max(...textWidths) + 2 * SPACING.xs}>
         {tiles.map(({ sale, quantityText, totalText }) => (
           <AppPressable
             key={getSaleGroupKey(sale)}
@@ -81,7 +82,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: RADIUS.card,
   },

@@ -30,6 +30,8 @@ export function PriceField({
 }: PriceFieldProps): ReactElement {
   const { translate, formatAmount, formatAmountWithoutSymbol, moneyFormat } = useLocalizer();
   const [isTyped, setIsTyped] = useState(false);
+  // Restored on switching back, because converting through a rounded unit price changes a total.
+  const [textBeforeSwitch, setTextBeforeSwitch] = useState<string | null>(null);
   const { value: price } = parseAmount(value, moneyFormat);
 
   // A typed price is kept, because the seller may have typed it before choosing its mode. Any other
@@ -38,7 +40,8 @@ export function PriceField({
     const convertedText = pricing
       ? formatAmount(getEnteredPrice({ ...pricing, priceMode: nextMode }))
       : '';
-    onChangeMode(nextMode, isTyped ? value : convertedText);
+    onChangeMode(nextMode, isTyped ? value : (textBeforeSwitch ?? convertedText));
+    setTextBeforeSwitch(textBeforeSwitch === null ? value : null);
   }
 
   function changeText(text: string): void {
@@ -48,6 +51,7 @@ export function PriceField({
 
   function selectSuggestion(suggestion: number): void {
     setIsTyped(false);
+    setTextBeforeSwitch(null);
     onChange(formatAmount(suggestion));
   }
 

@@ -18,13 +18,13 @@ const MIN_THREE_COLUMN_WIDTH = 280;
 interface RestorePreviewProps {
   fileStatistics: EntryStatistics;
   phoneStatistics: EntryStatistics;
-  hasUnexportedChanges: boolean;
+  mayLoseChanges: boolean;
 }
 
 export function RestorePreview({
   fileStatistics,
   phoneStatistics,
-  hasUnexportedChanges,
+  mayLoseChanges,
 }: RestorePreviewProps): ReactElement {
   const { colors } = useTheme();
   const { translate, formatInteger, formatDatePattern } = useLocalizer();
@@ -96,9 +96,7 @@ export function RestorePreview({
           </View>
         ))}
       </View>
-      {hasUnexportedChanges && (
-        <Notice kind="warning" message={translate('restore.unexportedWarning')} />
-      )}
+      {mayLoseChanges && <Notice kind="warning" message={translate('restore.lossWarning')} />}
     </>
   );
 }

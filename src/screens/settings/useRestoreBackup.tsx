@@ -4,7 +4,7 @@ import { useDialogs } from '@/components/sheet/useDialogs';
 import { useLocalizer } from '@/i18n/LocalizerContext';
 import type { BackupError } from '@/logic/backup/backupError';
 import { parseBackup, type Backup } from '@/logic/backup/parseBackup';
-import { createExportedStatus } from '@/logic/backup/status';
+import { createExportedStatus, mayHaveChangedSince } from '@/logic/backup/status';
 import { toDateString } from '@/logic/dates';
 import { calculateEntryStatistics } from '@/logic/entries';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '@/logic/limits';
@@ -40,18 +40,21 @@ export function useRestoreBackup(): () => Promise<void> {
   }
 
   function confirmRestore({ exportedAt, snapshot }: Backup): Promise<boolean> {
-    const hasUnexportedChanges = repository.getBackupStatus().oldestUnexportedChangeAt !== null;
+    const phoneStatistics = repository.getEntryStatistics();
+    const hasEntries = phoneStatistics.dateRange !== null;
     return requestConfirmation({
       icon: 'download',
       title: translate('restore.previewTitle'),
       message: translate('restore.previewMessage', { date: formatDate(toDateString(exportedAt)) }),
       confirmLabel: translate('restore.confirm'),
-      isDestructive: hasUnexportedChanges,
+      isDestructive: hasEntries,
       content: (
         <RestorePreview
           fileStatistics={calculateEntryStatistics(snapshot.entries)}
-          phoneStatistics={repository.getEntryStatistics()}
-          hasUnexportedChanges={hasUnexportedChanges}
+          phoneStatistics={phoneStatistics}
+          mayLoseChanges={
+            hasEntries && mayHaveChangedSince(repository.getBackupStatus(), exportedAt)
+          }
         />
       ),
     });
