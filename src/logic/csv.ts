@@ -83,11 +83,12 @@ function buildCells(entry: Entry, options: CsvOptions): string[] {
 }
 
 export function serializeCsv(entries: readonly Entry[], options: CsvOptions): string {
-  const header = CSV_COLUMNS.map((column) => options.translateKey(`csv.${column}`));
-  const rows = entries.map((entry) => buildCells(entry, options));
-  const body = unparse([header, ...rows], {
-    delimiter: DELIMITERS[options.language],
-    newline: '\r\n',
-  });
-  return `${BYTE_ORDER_MARK}${body}\r\n`;
+  const format = { delimiter: DELIMITERS[options.language] };
+  const header = unparse(
+    [CSV_COLUMNS.map((column) => options.translateKey(`csv.${column}`))],
+    format,
+  );
+  // One row at a time, so that the cells of all rows are not in memory together.
+  const lines = entries.map((entry) => unparse([buildCells(entry, options)], format));
+  return BYTE_ORDER_MARK + [header, ...lines, ''].join('\r\n');
 }
