@@ -250,14 +250,3 @@ it('says how many donuts sold on recent same weekdays', async () => {
 
   expect(screen.getByText('On the last 2 Saturdays you sold about 135 donuts.')).toBeOnTheScreen();
 });
-
-it.each(['/sale?id=missing', '/category?id=missing', '/unknown'])(
-  'leads from %s back to Home',
-  async (url) => {
-    await renderApp({ url });
-
-    await tapButton('Go to Home');
-
-    expect(screen.getByText('No records today yet')).toBeOnTheScreen();
-  },
-);

@@ -197,7 +197,13 @@ describe('the backup reminder', () => {
     expect(screen.queryByText(/not backed up/)).toBeNull();
   });
 
-  it('appears a day later and disappears after its export', async () => {
+  it('appears when the oldest unexported change is 15 days old', async () => {
+    await renderWithChangeOn('2026-12-25');
+
+    expect(screen.getByText(/not backed up/)).toBeOnTheScreen();
+  });
+
+  it('disappears after its export', async () => {
     await renderWithChangeOn('2026-12-25');
 
     await tapButton(/not backed up/);

@@ -30,18 +30,18 @@ const COMMANDS = {
   addEntry: {
     weight: 8,
     input: entryArbitrary,
-    run: ({ repository }, entry) => repository.addEntry(entry),
+    runCommand: ({ repository }, entry) => repository.addEntry(entry),
   },
   updateEntry: {
     weight: 3,
     input: fc.tuple(entryArbitrary, fc.nat()),
-    run: ({ repository }, [entry, index]) =>
+    runCommand: ({ repository }, [entry, index]) =>
       repository.updateEntry({ ...entry, id: selectEntry(repository, entry.type, index).id }),
   },
   deleteEntry: {
     weight: 2,
     input: fc.tuple(fc.constantFrom(...ENTRY_TYPES), fc.nat()),
-    run: ({ repository }, [type, index]) =>
+    runCommand: ({ repository }, [type, index]) =>
       repository.deleteEntry(type, selectEntry(repository, type, index).id),
   },
   saveCategory: {
@@ -52,17 +52,17 @@ const COMMANDS = {
       archived: fc.boolean(),
       isProductionCost: fc.boolean(),
     }),
-    run: ({ repository }, overrides) => repository.saveCategory(buildCategory(overrides)),
+    runCommand: ({ repository }, overrides) => repository.saveCategory(buildCategory(overrides)),
   },
   deleteCategory: {
     weight: 1,
     input: categoryIdArbitrary,
-    run: ({ repository }, id) => repository.deleteCategory(id),
+    runCommand: ({ repository }, id) => repository.deleteCategory(id),
   },
   changeCurrency: {
     weight: 2,
     input: fc.record(currencyFields),
-    run({ repository }, currency) {
+    runCommand({ repository }, currency) {
       const snapshot = applyCurrency(repository.readSnapshot(), currency);
       if (snapshot.ok) {
         repository.replaceAllData(snapshot.value, INITIAL_BACKUP_STATUS);
@@ -72,14 +72,14 @@ const COMMANDS = {
   exportBackup: {
     weight: 1,
     input: fc.constant(null),
-    run(system) {
+    runCommand(system) {
       system.backup = parseBackup(serializeBackup(system.repository.readSnapshot(), 1));
     },
   },
   restoreBackup: {
     weight: 1,
     input: fc.constant(null),
-    run: ({ repository, backup }) =>
+    runCommand: ({ repository, backup }) =>
       backup && repository.replaceAllData(backup.value.snapshot, INITIAL_BACKUP_STATUS),
   },
 };
@@ -93,7 +93,7 @@ const stepArbitrary = fc.oneof(
 
 function runStep(system, [name, input]) {
   try {
-    COMMANDS[name].run(system, input);
+    COMMANDS[name].runCommand(system, input);
     return 'accepted';
   } catch {
     return 'rejected';

@@ -5,6 +5,7 @@ import { useLocalizer } from '@/i18n/LocalizerContext';
 import type { Translate } from '@/i18n/translator';
 import {
   addDays,
+  getEarlierDate,
   getTrailingRange,
   isSameRange,
   type DateRange,
@@ -69,7 +70,7 @@ function DateRangeSheet({
   async function pickEnd(): Promise<void> {
     const date = await pickDate(end);
     if (date) {
-      setDateRange({ start: date < start ? date : start, end: date });
+      setDateRange({ start: getEarlierDate(date, start), end: date });
     }
   }
 

@@ -38,7 +38,7 @@ const quantitySchema = z.number().int().min(1).max(MAX_QUANTITY);
 const amountSchema = z.number().int().min(0).max(MAX_AMOUNT);
 const optionalTextSchema = z.string().nullable().default(null);
 
-// Entry schemas use no refine() or transform(), which quadruple the memory of a large restore;
+// Entry schemas use no refine() or transform(), which triple the memory of a large restore;
 // parseEntryRow applies the remaining rules. They are strict, because ignoring a misspelled
 // optional field would drop its text without notice.
 const commonEntrySchema = z.strictObject({
