@@ -106,7 +106,7 @@ export function EntryRow({
         <View style={layoutStyles.fill}>
           <View style={layoutStyles.wrappingRow}>
             <RowTitle title={title} subtitle={subtitle} />
-            <AppText variant="bodyStrong" color={valueTone} isTabular>
+            <AppText variant="bodyStrong" color={valueTone} isTabular style={styles.value}>
               {value}
             </AppText>
           </View>
@@ -139,5 +139,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.card,
     paddingBottom: 2,
   },
+  value: { marginLeft: 'auto' },
   note: { marginTop: SPACING.xs, paddingLeft: SPACING.sm, borderLeftWidth: 2 },
 });
