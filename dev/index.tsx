@@ -10,6 +10,7 @@ import type { Services } from '@/platform/services';
 import { BrowserCalendar } from './BrowserCalendar';
 import { createBrowserDatabaseService } from './browserDatabaseService';
 import { browserFileService } from './browserFileService';
+import { ignoreLateHistoryEvents } from './lateHistoryEvents';
 
 const searchParameters = new URLSearchParams(window.location.search);
 
@@ -29,4 +30,5 @@ function Preview(): ReactElement {
   return <App services={services} />;
 }
 
+ignoreLateHistoryEvents();
 registerRootComponent(Preview);

@@ -116,6 +116,22 @@ for (const textScale of ['md', 'lg']) {
   });
 }
 
+test('a slow browser history does not undo a tap made after closing a form', async ({ page }) => {
+  const app = new AppPage(page);
+  await page.addInitScript(() => {
+    const traverseHistory = history.go.bind(history);
+    history.go = (delta) => setTimeout(() => traverseHistory(delta), 1000);
+  });
+  await app.openApp();
+  await app.tapButton('sale.add');
+
+  await app.tapButton('action.back');
+  await app.openTab('tab.settings');
+  await page.waitForTimeout(2000);
+
+  await expect(app.getControl('tab', 'tab.settings')).toHaveAttribute('aria-selected', 'true');
+});
+
 test('tapping a chart column shows its values in the legend', async ({ page }) => {
   const app = new AppPage(page);
   await app.openAppWithData(
