@@ -10,7 +10,7 @@ import type { Services } from '@/platform/services';
 import { BrowserCalendar } from './BrowserCalendar';
 import { createBrowserDatabaseService } from './browserDatabaseService';
 import { browserFileService } from './browserFileService';
-import { ignoreLateHistoryEvents } from './lateHistoryEvents';
+import { disableBrowserHistory } from './browserHistory';
 
 const searchParameters = new URLSearchParams(window.location.search);
 
@@ -30,5 +30,5 @@ function Preview(): ReactElement {
   return <App services={services} />;
 }
 
-ignoreLateHistoryEvents();
+disableBrowserHistory();
 registerRootComponent(Preview);
