@@ -27,9 +27,6 @@ jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
   default: jest.requireActual('./fakeDevice').useDeviceColorScheme,
 }));
 
-// expo-router's testing library installs Reanimated's mock, which lacks this hook.
-jest.requireActual('react-native-reanimated/mock').useReducedMotion = () => false;
-
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
 Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
 

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -34,10 +34,21 @@ function ToastCard({ outcome, message, onUndo, position }: ToastContent): ReactE
   const marginBottom = insets.bottom + bottomRowCount * bottomRowHeight + SPACING.xs;
   const margin = position === 'top' ? { marginTop: insets.top } : { marginBottom };
 
+  const opacity = useSharedValue(0);
+  useEffect(() => {
+    opacity.set(withTiming(1, { duration: DURATION_MS.control }));
+  }, [opacity]);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
   return (
-    <View
+    <Animated.View
       role="alert"
-      style={[styles.card, margin, { width: screenContentWidth, backgroundColor: colors.toast }]}
+      style={[
+        styles.card,
+        fadeStyle,
+        margin,
+        { width: screenContentWidth, backgroundColor: colors.toast },
+      ]}
     >
       {outcome === 'success' ? (
         <Icon name="checkmark-circle" color="toastSuccess" />
@@ -55,7 +66,7 @@ function ToastCard({ outcome, message, onUndo, position }: ToastContent): ReactE
           </AppText>
         </AppPressable>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -67,7 +78,6 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const duration = useReducedMotion() ? 0 : DURATION_MS.control;
   return (
     <Toast
       config={TOAST_CONFIG}
@@ -78,7 +88,8 @@ export function ToastHost(): ReactElement {
       avoidKeyboard={false}
       swipeable={false}
       visibilityTime={DURATION_MS.toastVisible}
-      animationConfig={{ type: 'timing', duration }}
+      // The library's slide would carry the toast across the buttons, where it takes their taps.
+      animationConfig={{ type: 'timing', duration: 0 }}
     />
   );
 }
